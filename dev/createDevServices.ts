@@ -1,0 +1,15 @@
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/services/createDeviceServices';
+import type { Services } from '@/services/types';
+
+import { createFakeAdProvider, parseAdMode } from './fakeAdProvider';
+import { createPreviewServices } from './preview/createPreviewServices';
+
+export function createDevServices(): Services {
+  const overrides =
+    Platform.OS === 'web'
+      ? createPreviewServices(new URLSearchParams(window.location.search))
+      : { adProvider: createFakeAdProvider(parseAdMode(process.env.EXPO_PUBLIC_AD_MODE)) };
+  return { ...createDeviceServices(), ...overrides };
+}

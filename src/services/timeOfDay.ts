@@ -1,0 +1,10 @@
+/** Converts "HH:mm" to a local Date on a fixed day that has no daylight-saving transition. */
+export function parseTimeOfDay(time: string): Date {
+  const [hour, minute] = time.split(':').map(Number);
+  return new Date(2025, 0, 15, hour, minute);
+}
+
+/** Formats the local time of `date` as "HH:mm". */
+export function formatTimeOfDay(date: Date): string {
+  return [date.getHours(), date.getMinutes()].map((value) => String(value).padStart(2, '0')).join(':');
+}
