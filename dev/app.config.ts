@@ -13,5 +13,5 @@ export default {
   platforms: ['android', 'ios', 'web'],
   android: { package: productionConfig.android.package },
   ios: { bundleIdentifier: productionConfig.ios.bundleIdentifier },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/favicon.png' },
 };
