@@ -1,8 +1,14 @@
 import * as v from 'valibot';
 
-import type { AdProvider } from '@/services/types';
+import type { AdCreative, AdProvider } from '@/services/types';
 
-import { FAKE_AD_CREATIVE } from './fakeAdCreative';
+import fakeAdImage from './fakeAdImage.json';
+
+const FAKE_AD_CREATIVE: AdCreative = {
+  imageUri: fakeAdImage.dataUri,
+  altText: 'Kabaddi mat shoes',
+  targetUrl: 'https://example.com/',
+};
 
 const AD_MODE_SCHEMA = v.nullish(v.picklist(['fixed', 'null', 'delayed']), 'fixed');
 const LOAD_DELAY_MS = 5000;
