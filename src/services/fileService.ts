@@ -14,8 +14,15 @@ const SHARE_OPTIONS = {
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };
 
-/** A4 at 72 points per inch. */
-const A4_PAGE_SIZE = { width: 595, height: 842 };
+/** In points, at 72 per inch. Only iOS reads `margins`; Android reads the `@page` rule of the HTML. */
+const A4_PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
+
+/** expo-file-system does not percent-encode these characters, and `java.net.URI` rejects them. */
+const ILLEGAL_URI_CHARACTERS = /[[\]^|]/g;
+
+function createCacheFile(fileName: string): File {
+  return new File(Paths.cache, fileName.replace(ILLEGAL_URI_CHARACTERS, '_'));
+}
 
 /** `captureRef` reads `width` and `height` as points on iOS and as pixels on Android. */
 function getCaptureSize({ width, height }: PixelSize): PixelSize {
@@ -25,21 +32,21 @@ function getCaptureSize({ width, height }: PixelSize): PixelSize {
 
 export const fileService: FileService = {
   async shareTextFile(baseName, extension, content) {
-    const file = new File(Paths.cache, `${baseName}.${extension}`);
+    const file = createCacheFile(`${baseName}.${extension}`);
     file.write(content);
     await shareAsync(file.uri, SHARE_OPTIONS[extension]);
   },
 
   async sharePdfFile(baseName, html) {
-    const { uri: printedUri } = await printToFileAsync({ html, ...A4_PAGE_SIZE });
-    const file = new File(Paths.cache, `${baseName}.pdf`);
+    const { uri: printedUri } = await printToFileAsync({ html, ...A4_PAGE });
+    const file = createCacheFile(`${baseName}.pdf`);
     await new File(printedUri).move(file, { overwrite: true });
     await shareAsync(file.uri, SHARE_OPTIONS.pdf);
   },
 
   async shareViewImage(baseName, viewRef, size) {
     const base64 = await captureRef(viewRef, { format: 'png', result: 'base64', ...getCaptureSize(size) });
-    const file = new File(Paths.cache, `${baseName}.png`);
+    const file = createCacheFile(`${baseName}.png`);
     file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, SHARE_OPTIONS.png);
   },
