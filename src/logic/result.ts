@@ -1,0 +1,1 @@
+export type Result<Value, Failure> = { ok: true; value: Value } | { ok: false; error: Failure };
