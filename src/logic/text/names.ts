@@ -1,0 +1,53 @@
+import deburr from 'lodash/deburr';
+
+import { MAX_NAME_LENGTH } from '../limits';
+
+/** Zero-width space, soft hyphen and bidirectional controls, which chat apps add to copied text. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+const JOINERS = /\u200C|\u200D/g;
+const CHARACTER_WITH_MARKS = /\P{M}\p{M}{0,3}|\p{M}/gu;
+const MAX_SHORT_LABEL_LENGTH = 3;
+
+/** Returns the name as it is stored: composed, trimmed, with single spaces. */
+export function normalizeName(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** Two names with the same key are the same name. Arabic yeh and kaf map to their Persian forms. */
+export function getNameKey(text: string): string {
+  return normalizeName(text.normalize('NFKC').replace(JOINERS, ''))
+    .toLowerCase()
+    .replaceAll('\u064A', '\u06CC')
+    .replaceAll('\u0643', '\u06A9');
+}
+
+/** Like `getNameKey`, and also ignores Latin accents. */
+export function getSearchKey(text: string): string {
+  return deburr(getNameKey(text).normalize('NFD'));
+}
+
+/** Splits text into characters, each with its combining marks. */
+export function splitCharacters(text: string): string[] {
+  return text.match(CHARACTER_WITH_MARKS) ?? [];
+}
+
+/** Returns the user-facing error, or undefined when the length is valid. */
+export function validateNameLength(text: string): string | undefined {
+  const characterCount = splitCharacters(normalizeName(text)).length;
+  return characterCount > MAX_NAME_LENGTH ? `Use ${MAX_NAME_LENGTH} characters or fewer` : undefined;
+}
+
+/** Returns the jersey number, else a label as short as "A1", else initials. */
+export function getChipText({ label, jersey }: { label: string; jersey: number | null }): string {
+  if (jersey !== null) return String(jersey);
+  if (label.length <= MAX_SHORT_LABEL_LENGTH) return label;
+
+  const words = label.split(' ');
+  const characters =
+    words.length > 1 ? words.map((word) => splitCharacters(word)[0]) : splitCharacters(label);
+  return characters.slice(0, 2).join('').toUpperCase();
+}
