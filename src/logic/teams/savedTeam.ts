@@ -1,0 +1,53 @@
+import sortBy from 'lodash/sortBy';
+
+import type { MatchOverview } from '../match/overview';
+import { getNameKey, getSearchKey, validateNameLength } from '../text/names';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+export interface SavedPlayer {
+  id: string;
+  /** Empty for a player who has only a jersey number, or who is auto-named. */
+  name: string;
+  jersey: number | null;
+  starter: boolean;
+}
+
+export interface SavedTeam {
+  id: string;
+  name: string;
+  /** Empty until the user edits the squad. */
+  players: SavedPlayer[];
+}
+
+/** Returns null for an auto-named player. */
+export function getSavedPlayerLabel({ name, jersey }: SavedPlayer): string | null {
+  if (name !== '') return name;
+  return jersey === null ? null : `#${jersey}`;
+}
+
+export function findTeamByName(teams: SavedTeam[], name: string): SavedTeam | undefined {
+  const nameKey = getNameKey(name);
+  return teams.find((team) => getNameKey(team.name) === nameKey);
+}
+
+/** Returns the user-facing error, or undefined when the name is valid. */
+export function validateTeamName(name: string): string | undefined {
+  return getNameKey(name) === '' ? 'Enter a team name' : validateNameLength(name);
+}
+
+/** `overviews` is sorted newest first. Teams without a match come last. */
+export function sortTeamsByLastMatch(teams: SavedTeam[], overviews: MatchOverview[]): SavedTeam[] {
+  const recentTeamIds = new Set(overviews.flatMap(({ teamAId, teamBId }) => [teamAId, teamBId]));
+  const rankByTeamId = new Map([...recentTeamIds].map((teamId, rank) => [teamId, rank]));
+  return sortBy(teams, ({ id }) => rankByTeamId.get(id) ?? Infinity);
+}
+
+/** Returns the teams whose name contains `query`, except those that `enteredNames` already names. */
+export function suggestTeams(teams: SavedTeam[], query: string, enteredNames: string[]): SavedTeam[] {
+  const queryKey = getSearchKey(query);
+  const enteredKeys = enteredNames.map(getNameKey);
+  return teams
+    .filter(({ name }) => getSearchKey(name).includes(queryKey) && !enteredKeys.includes(getNameKey(name)))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
