@@ -20,6 +20,10 @@ function getExtraPoints(step: ReplayStep, team: Team): number {
   return lonaTechnicalPoints + (step.ruling.raiderSelfOut ? step.points[team] : 0);
 }
 
+export function countTimeouts({ steps }: Match, team: Team): number {
+  return steps.filter(({ event }) => event.type === 'TIMEOUT' && event.team === team).length;
+}
+
 export function calculateTeamStatistics(match: Match, team: Team): TeamStatistics {
   const steps = getRegularPlaySteps(match);
   const raids = steps.filter(isRaidStep);
@@ -31,6 +35,6 @@ export function calculateTeamStatistics(match: Match, team: Team): TeamStatistic
     lonaCount: match.state.sides[team].lonaCount,
     extraPoints: sumBy(steps, (step) => getExtraPoints(step, team)),
     outCount: raiderOutCount + sumBy(ownRaids, ({ event }) => event.defendersOut.length),
-    timeoutCount: steps.filter(({ event }) => event.type === 'TIMEOUT' && event.team === team).length,
+    timeoutCount: countTimeouts(match, team),
   };
 }

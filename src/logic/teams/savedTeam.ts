@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
+import { MAX_NAME_LENGTH } from '../limits';
 import type { MatchOverview } from '../match/overview';
-import { getNameKey, getSearchKey, validateNameLength } from '../text/names';
+import { getNameKey, getSearchKey, splitCharacters, validateNameLength } from '../text/names';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -34,6 +35,24 @@ export function findTeamByName(teams: SavedTeam[], name: string): SavedTeam | un
 /** Returns the user-facing error, or undefined when the name is valid. */
 export function validateTeamName(name: string): string | undefined {
   return getNameKey(name) === '' ? 'Enter a team name' : validateNameLength(name);
+}
+
+/** Appends " (2)", " (3)" and so on to each new team whose name is taken. */
+export function assignUniqueNames(newTeams: SavedTeam[], savedTeams: SavedTeam[]): SavedTeam[] {
+  const takenKeys = new Set(savedTeams.map(({ name }) => getNameKey(name)));
+  return newTeams.map((team) => {
+    let { name } = team;
+    for (let copyNumber = 2; takenKeys.has(getNameKey(name)); copyNumber += 1) {
+      const suffix = ` (${copyNumber})`;
+      name =
+        splitCharacters(team.name)
+          .slice(0, MAX_NAME_LENGTH - suffix.length)
+          .join('')
+          .trim() + suffix;
+    }
+    takenKeys.add(getNameKey(name));
+    return { ...team, name };
+  });
 }
 
 /** `overviews` is sorted newest first. Teams without a match come last. */

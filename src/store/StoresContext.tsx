@@ -1,0 +1,52 @@
+import {
+  createContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+
+import type { Observable } from '@/storage/Observable';
+
+import type { MatchCatalog } from './MatchStore';
+import { useServices } from './ServicesContext';
+import type { SettingsSnapshot } from './SettingsStore';
+import { createStores, loadStores, type Stores } from './stores';
+import type { TeamCatalog } from './TeamStore';
+import { useRequiredContext } from './useRequiredContext';
+
+const StoresContext = createContext<Stores | null>(null);
+
+export function StoresProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
+  const [stores] = useState(() => createStores(services));
+  useEffect(() => void loadStores(stores), [stores]);
+  return <StoresContext value={stores}>{children}</StoresContext>;
+}
+
+export function useStores(): Stores {
+  return useRequiredContext(StoresContext, 'StoresContext');
+}
+
+function useSnapshot<Snapshot extends object>(observable: Observable<Snapshot>): Snapshot {
+  return useSyncExternalStore(observable.subscribe, observable.getSnapshot);
+}
+
+/** Subscribes to one field, so that a logged raid does not re-render the lists behind Live Scoreboard. */
+export function useMatchCatalog<Field extends keyof MatchCatalog>(field: Field): MatchCatalog[Field] {
+  const { matchStore } = useStores();
+  return useSyncExternalStore(matchStore.subscribe, () => matchStore.getSnapshot()[field]);
+}
+
+export function useTeamCatalog(): TeamCatalog {
+  return useSnapshot(useStores().teamStore);
+}
+
+export function useSettings(): SettingsSnapshot {
+  return useSnapshot(useStores().settingsStore);
+}
+
+export function useHasUnsavedData(): boolean {
+  return useSnapshot(useStores().writeQueue).hasUnsavedData;
+}
