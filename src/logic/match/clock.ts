@@ -87,3 +87,9 @@ export function shiftClock(match: Match, offsetMs: number): Match {
     elapsedInPeriodMs: clamp(match.progress.elapsedInPeriodMs + offsetMs, 0, periodLengthMs),
   });
 }
+
+/** Whether the clock of a timed period has stopped at 0:00. */
+export function hasPeriodExpired({ config, state, progress }: Match): boolean {
+  const periodLengthMs = getPeriodLengthMs(config, state);
+  return periodLengthMs > 0 && progress.elapsedInPeriodMs >= periodLengthMs;
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  message: string;
+  tone?: 'neutral' | 'danger';
+  /** Makes the whole notice a button. */
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ message, tone = 'neutral', action }: NoticeProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <Text variant="small">
+      {message}
+      {action && <Text variant="smallStrong" color="accentText">{` ${action.label}`}</Text>}
+    </Text>
+  );
+  return action ? (
+    <Touchable onPress={action.onPress} style={[styles.notice, styles[tone]]}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="alert" aria-live="polite" style={[styles.notice, styles[tone]]}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  notice: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: 12, borderRadius: RADII.input },
+  neutral: { backgroundColor: palette.surfaceRaised },
+  danger: { backgroundColor: palette.dangerTint },
+}));

@@ -1,0 +1,11 @@
+import type { FeedbackKind } from '@/services/types';
+import { useServices } from '@/store/ServicesContext';
+import { useSettings } from '@/store/StoresContext';
+
+export function useHaptics(): (kind: FeedbackKind) => void {
+  const { haptics } = useServices();
+  const isEnabled = useSettings().settings.haptics;
+  return (kind) => {
+    if (isEnabled) haptics.playFeedback(kind);
+  };
+}

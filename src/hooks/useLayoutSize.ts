@@ -1,0 +1,24 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '@/theme/layout';
+
+interface LayoutSize {
+  safeWidth: number;
+  safeHeight: number;
+  /** The width inside the padded content column. */
+  contentWidth: number;
+  isLandscape: boolean;
+}
+
+export function useLayoutSize(): LayoutSize {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const safeWidth = width - insets.left - insets.right;
+  return {
+    safeWidth,
+    safeHeight: height - insets.top - insets.bottom,
+    contentWidth: Math.min(safeWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING,
+    isLandscape: width > height,
+  };
+}

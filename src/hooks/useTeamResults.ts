@@ -1,0 +1,38 @@
+import { useCallback, useMemo } from 'react';
+
+import type { PlayerStatistics } from '@/logic/statistics/playerStatistics';
+import { calculatePlayerSeasons, type PlayerSeason } from '@/logic/teams/playerSeason';
+import type { SavedTeam } from '@/logic/teams/savedTeam';
+import { groupResultsByTeamId, type TeamResult } from '@/logic/teams/teamRecord';
+import { useMatchCatalog, useStores } from '@/store/StoresContext';
+
+import { useAsyncResult, type AsyncResult } from './useAsyncResult';
+
+/** Returns a team's finished matches, newest first. */
+export function useTeamResults(teamId: string): TeamResult[] {
+  const overviews = useMatchCatalog('overviews');
+  return useMemo(() => groupResultsByTeamId(overviews)[teamId] ?? [], [overviews, teamId]);
+}
+
+export function usePlayerSeasons(
+  team: SavedTeam,
+): AsyncResult<{ seasons: PlayerSeason[]; unreadableCount: number }> {
+  const { matchStore } = useStores();
+  const results = useTeamResults(team.id);
+
+  const loadSeasons = useCallback(async () => {
+    const statisticsByMatchId = new Map<string, PlayerStatistics[]>();
+    await Promise.all(
+      results.map(async ({ overview }) => {
+        const statistics = await matchStore.readPlayerStatistics(overview.id);
+        if (statistics.ok) statisticsByMatchId.set(overview.id, statistics.value);
+      }),
+    );
+    return {
+      seasons: calculatePlayerSeasons(team, results, statisticsByMatchId),
+      unreadableCount: results.length - statisticsByMatchId.size,
+    };
+  }, [matchStore, team, results]);
+
+  return useAsyncResult(loadSeasons);
+}
