@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const PRODUCTION_FILES = ['index.ts', '{app,src}/**/*.{ts,tsx}'];
 const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
@@ -30,6 +30,13 @@ const IMPORT_ZONES = [
   },
 ];
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [{ pattern: '@/**', group: 'internal' }],
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 const PACKAGE_ROOT_IMPORTS = {
   regex: '^(lodash|lucide-react-native(/icons)?|@expo-google-fonts/[^/]+)$',
   allowTypeImports: true,
@@ -57,7 +64,10 @@ module.exports = defineConfig([
   {
     // The import rules otherwise parse every dependency.
     settings: { 'import/ignore': ['node_modules'] },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': ['error', IMPORT_ORDER],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,7 +1,6 @@
-import { Platform } from 'react-native';
-
 import { createDeviceServices } from '@/services/createDeviceServices';
 import type { Services } from '@/services/types';
+import { Platform } from 'react-native';
 
 import { createFakeAdProvider, parseAdMode } from './fakeAdProvider';
 import { createPreviewServices } from './preview/createPreviewServices';

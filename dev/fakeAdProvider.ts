@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import type { AdCreative, AdProvider } from '@/services/types';
+import * as v from 'valibot';
 
 import fakeAdImage from './fakeAdImage.json';
 

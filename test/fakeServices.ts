@@ -1,7 +1,7 @@
 import type { AdProvider, FileService, HapticsService, ReminderScheduler, Services } from '@/services/types';
 
-import { createMemoryKeyValueStore } from '../dev/memoryKeyValueStore';
 import { FakeTimePicker } from './FakeTimePicker';
+import { createMemoryKeyValueStore } from '../dev/memoryKeyValueStore';
 
 export interface FakeServices extends Services {
   adProvider: jest.Mocked<AdProvider>;

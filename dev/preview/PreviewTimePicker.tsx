@@ -1,6 +1,5 @@
-import type { CSSProperties, ReactElement } from 'react';
-
 import type { TimePickerProps } from '@/services/types';
+import type { CSSProperties, ReactElement } from 'react';
 
 const INPUT_STYLE: CSSProperties = {
   alignSelf: 'center',

@@ -1,6 +1,5 @@
-import { toPng } from 'html-to-image';
-
 import type { FileService } from '@/services/types';
+import { toPng } from 'html-to-image';
 
 function downloadFile(fileName: string, url: string): void {
   const link = document.createElement('a');

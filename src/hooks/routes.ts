@@ -13,6 +13,7 @@ export const MATCH_SHEET_NAMES = [
   'toss',
   'corrections',
   'clock',
+  'move-player',
   'log',
   'edit-event',
   'abandon',
@@ -20,10 +21,12 @@ export const MATCH_SHEET_NAMES = [
 
 export type MatchSheetName = (typeof MATCH_SHEET_NAMES)[number];
 
+export type SheetParams = { playerId?: string; eventId?: string };
+
 export function getMatchHref(
   matchId: string,
   screenName: MatchSheetName | 'live' | 'summary' | 'image',
-  params: { playerId?: string; eventId?: string } = {},
+  params: SheetParams = {},
 ): Href {
   return { pathname: `/match/[matchId]/${screenName}`, params: { matchId, ...params } };
 }

@@ -3,22 +3,27 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '@/theme/layout';
 
+const SHORT_SCREEN_MAX_HEIGHT = 700;
+
 interface LayoutSize {
   safeWidth: number;
   safeHeight: number;
   /** The width inside the padded content column. */
   contentWidth: number;
   isLandscape: boolean;
+  isShort: boolean;
 }
 
 export function useLayoutSize(): LayoutSize {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const safeWidth = width - insets.left - insets.right;
+  const safeHeight = height - insets.top - insets.bottom;
   return {
     safeWidth,
-    safeHeight: height - insets.top - insets.bottom,
+    safeHeight,
     contentWidth: Math.min(safeWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING,
     isLandscape: width > height,
+    isShort: safeHeight <= SHORT_SCREEN_MAX_HEIGHT,
   };
 }

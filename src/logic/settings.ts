@@ -22,3 +22,7 @@ export const DEFAULT_SETTINGS: Settings = {
   haptics: true,
   lastMatchOptions: DEFAULT_MATCH_OPTIONS,
 };
+
+export function resolveColorScheme(theme: ThemePreference, isSystemDark: boolean): 'light' | 'dark' {
+  return theme === 'DARK' || (theme === 'SYSTEM' && isSystemDark) ? 'dark' : 'light';
+}

@@ -14,8 +14,8 @@ const SHARE_OPTIONS = {
   png: { mimeType: 'image/png', UTI: 'public.png' },
 };
 
-/** In points, at 72 per inch. Only iOS reads `margins`; Android reads the `@page` rule of the HTML. */
-const A4_PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
+/** In points, at 72 per inch. The HTML supplies the margins as padding. */
+const A4_PAGE = { width: 595, height: 842 };
 
 /** expo-file-system does not percent-encode these characters, and `java.net.URI` rejects them. */
 const ILLEGAL_URI_CHARACTERS = /[[\]^|]/g;

@@ -1,6 +1,11 @@
 import { createContext } from 'react';
 
-import { DoubleTapFilter } from '@/logic/DoubleTapFilter';
+import type { DoubleTapFilter } from '@/logic/DoubleTapFilter';
 
-/** The default value serves the error screen, which renders outside the providers. */
-export const DoubleTapContext = createContext(new DoubleTapFilter());
+import { useRequiredContext } from './useRequiredContext';
+
+export const DoubleTapContext = createContext<DoubleTapFilter | null>(null);
+
+export function useDoubleTapFilter(): DoubleTapFilter {
+  return useRequiredContext(DoubleTapContext, 'DoubleTapContext');
+}

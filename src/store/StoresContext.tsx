@@ -9,6 +9,7 @@ import {
 
 import type { Observable } from '@/storage/Observable';
 
+import type { LoadStatus } from './loadStatus';
 import type { MatchCatalog } from './MatchStore';
 import { useServices } from './ServicesContext';
 import type { SettingsSnapshot } from './SettingsStore';
@@ -41,6 +42,13 @@ export function useMatchCatalog<Field extends keyof MatchCatalog>(field: Field):
 
 export function useTeamCatalog(): TeamCatalog {
   return useSnapshot(useStores().teamStore);
+}
+
+/** The combined status of the match index and the saved teams. */
+export function useDataStatus(): LoadStatus {
+  const statuses = [useMatchCatalog('status'), useTeamCatalog().status];
+  if (statuses.includes('ERROR')) return 'ERROR';
+  return statuses.includes('LOADING') ? 'LOADING' : 'READY';
 }
 
 export function useSettings(): SettingsSnapshot {

@@ -1,5 +1,6 @@
 import { createMatch } from '@/logic/match/replay';
 import { resolveMatchSetup, type MatchSetup } from '@/logic/setup/matchSetup';
+import type { ProgressListener } from '@/storage/batches';
 import { removeAllData } from '@/storage/removeAllData';
 import { WriteQueue } from '@/storage/WriteQueue';
 
@@ -46,10 +47,10 @@ export function startMatch(
 }
 
 /** Rejects when the store fails. Memory then shows what is still stored. */
-export async function deleteAllData(stores: Stores): Promise<void> {
+export async function deleteAllData(stores: Stores, onProgress: ProgressListener): Promise<void> {
   stores.writeQueue.discardAllJobs();
   try {
-    await stores.writeQueue.runExclusively(() => removeAllData(stores.services.keyValueStore));
+    await stores.writeQueue.runExclusively(() => removeAllData(stores.services.keyValueStore, onProgress));
   } finally {
     await loadStores(stores);
   }

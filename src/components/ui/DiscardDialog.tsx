@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 
-import { ConfirmationDialog } from './Dialog';
+import { ConfirmationDialog } from './Confirmation';
 
 export function DiscardDialog({ leaveGuard }: { leaveGuard: LeaveGuard }): ReactNode {
   if (!leaveGuard.isConfirming) return null;

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 /** A virtualized list with the margins of the content column. */
-export function List<Item>(props: FlashListProps<Item>): ReactNode {
+export function List<Item extends { type: string; key: string }>(props: FlashListProps<Item>): ReactNode {
   const { safeWidth, contentWidth } = useLayoutSize();
   return (
     <FlashList
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // FlashList would otherwise keep a newly added first row scrolled out of view.

@@ -5,9 +5,10 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { CONTENT_COLUMN, type Spacing } from '@/theme/layout';
+import { CONTENT_COLUMN, RADII, type Spacing } from '@/theme/layout';
 
 import { Backdrop } from './Backdrop';
+import { Button, type ButtonProps } from './Button';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Title } from './Title';
@@ -40,6 +41,10 @@ export function ScreenFrame({ isTab = false, children }: ScreenFrameProps): Reac
 export function BackButton(): ReactNode {
   const { closeScreen } = useCloseScreen();
   return <IconButton icon={ChevronLeft} label="Back" onPress={closeScreen} style={styles.backButton} />;
+}
+
+export function HeaderButton(props: ButtonProps): ReactNode {
+  return <Button variant="secondary" size="small" style={styles.headerButton} {...props} />;
 }
 
 interface ScreenProps extends ScreenFrameProps {
@@ -91,6 +96,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { ...CONTENT_COLUMN, minHeight: 60, paddingVertical: 4 },
   headerWithoutInset: { marginTop: 8 },
+  headerButton: { paddingHorizontal: 16, borderRadius: RADII.pill },
   backButton: { marginHorizontal: -12 },
   footer: { ...CONTENT_COLUMN, paddingTop: 8, paddingBottom: 12 },
   scrollContent: { ...CONTENT_COLUMN, paddingTop: 4, paddingBottom: 24 },

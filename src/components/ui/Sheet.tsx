@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,6 +9,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { MAX_CONTENT_WIDTH, RADII, SCREEN_PADDING } from '@/theme/layout';
 
 import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Title } from './Title';
 
@@ -19,6 +21,7 @@ const WIDE_MAX_WIDTH = 860;
 export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** Replaces the header's Close button. Null omits it. */
   trailing?: ReactNode;
   /** Stays visible while the body scrolls. */
   footer?: ReactNode;
@@ -65,7 +68,11 @@ export function Sheet({
                 <Title fill numberOfLines={titleLineCount}>
                   {title}
                 </Title>
-                {trailing}
+                {trailing === undefined ? (
+                  <IconButton icon={X} label="Close" onPress={onClose} style={styles.closeButton} />
+                ) : (
+                  trailing
+                )}
               </Row>
             </View>
           </GestureDetector>
@@ -114,6 +121,7 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.border,
   },
   header: { minHeight: 52, paddingHorizontal: SCREEN_PADDING },
+  closeButton: { marginRight: -10 },
   body: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
   footer: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
 }));

@@ -16,7 +16,7 @@ export function SwitchIndicator({ value }: { value: boolean }): ReactNode {
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'caption' | 'icon'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'caption' | 'icon' | 'disabledReason'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

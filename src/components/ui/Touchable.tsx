@@ -1,4 +1,4 @@
-import { use, useId, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { DoubleTapContext } from '@/store/DoubleTapContext';
+import { useDoubleTapFilter } from '@/store/DoubleTapContext';
 
 const PRESSED_STYLE = { opacity: 0.65 };
 
@@ -23,7 +23,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** The base of every control: shows the press and makes a double tap act once. */
 export function Touchable({ onPress, repeatable = false, style, ...props }: TouchableProps): ReactNode {
   const controlId = useId();
-  const doubleTapFilter = use(DoubleTapContext);
+  const doubleTapFilter = useDoubleTapFilter();
 
   function handlePress(event?: GestureResponderEvent): void {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};

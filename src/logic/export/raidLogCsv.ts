@@ -1,7 +1,7 @@
 import { unparse } from 'papaparse';
 
 import type { ActionEvent, RaidOutcome } from '../match/events';
-import { getRunningScore } from '../match/periods';
+import { getStepScore } from '../match/periods';
 import { getPlayer } from '../match/side';
 import { getTeamName, TEAMS } from '../match/team';
 import type { Match, MatchConfig, ReplayStep } from '../match/types';
@@ -56,10 +56,10 @@ function createRaidCells(config: MatchConfig, step: ReplayStep): string[] {
 }
 
 function createRow(config: MatchConfig, step: ReplayStep, stepIndex: number): (string | number)[] {
-  const { event, before, after, lonas } = step;
+  const { event, before, lonas } = step;
   const clock = formatEventClock(config, step);
   const scoreChanges = getScoreChanges(step);
-  const score = getRunningScore(event.type === 'PERIOD_END' ? before : after);
+  const score = getStepScore(step);
   return [
     stepIndex + 1,
     getPeriodLabel(config, before),

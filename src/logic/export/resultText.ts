@@ -6,7 +6,7 @@ import { getMatchHighlights } from '../statistics/highlights';
 import { getHalfTimeScore } from '../statistics/periodScores';
 import { getComparisonRows } from '../statistics/teamComparison';
 import { formatCount, formatScore } from '../text/format';
-import { describeResult, formatDateAndFormat, formatTeamName } from '../text/matchText';
+import { describeResult, describeMatchDetails, formatTeamName } from '../text/matchText';
 
 export function createResultText(match: Match): string {
   const overview = getMatchOverview(match);
@@ -15,7 +15,7 @@ export function createResultText(match: Match): string {
     `${formatTeamName(overview, 'A')} ${formatScore(overview.score)} ${formatTeamName(overview, 'B')}`,
     describeResult(overview),
     halfTimeScore && `Half time ${formatScore(halfTimeScore)}`,
-    formatDateAndFormat(overview),
+    describeMatchDetails(match),
   ]);
   const statisticLines = getComparisonRows(match).map(
     ({ label, texts }) => `${label}: ${texts.A} v ${texts.B}`,

@@ -1,6 +1,9 @@
 import compact from 'lodash/compact';
 import escape from 'lodash/escape';
 
+import { calculateRunningScore } from './runningScore';
+import { getGridColumnCount, renderRunningScoreGrid, renderSymbolLegend } from './runningScoreHtml';
+import { SCORE_SHEET_STYLES } from './scoreSheetStyles';
 import type { ActionEvent } from '../match/events';
 import { getMatchOverview } from '../match/overview';
 import { getPlayer, getSquad } from '../match/side';
@@ -13,16 +16,13 @@ import { formatTimeOfDay } from '../text/dates';
 import {
   describeResult,
   describeTimings,
-  formatDateAndFormat,
+  describeMatchDetails,
   formatFixture,
   formatPlayerName,
   formatTeamName,
   getPeriodLabel,
 } from '../text/matchText';
 import { formatEventClock } from '../text/ruleErrorText';
-import { calculateRunningScore } from './runningScore';
-import { getGridColumnCount, renderRunningScoreGrid, renderSymbolLegend } from './runningScoreHtml';
-import { SCORE_SHEET_STYLES } from './scoreSheetStyles';
 
 type Cell = string | number;
 
@@ -145,7 +145,7 @@ export function createScoreSheetHtml(match: Match): string {
 <html lang="en">
 <head><meta charset="utf-8"><title>${escape(formatFixture(config))}</title><style>${SCORE_SHEET_STYLES}</style></head>
 <body>
-<header><h1>Kabaddi score sheet</h1><span>${formatTimeOfDay(config.createdAt)} · ${formatDateAndFormat(config)}</span></header>
+<header><h1>Kabaddi score sheet</h1><span>${formatTimeOfDay(config.createdAt)} · ${describeMatchDetails(match)}</span></header>
 ${renderDetails(match)}
 <div class="result"><b>${nameA}</b><strong>${overview.score.A}–${overview.score.B}</strong><b>${nameB}</b></div>
 <p class="headline">${escape(describeResult(overview))}</p>

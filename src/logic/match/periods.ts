@@ -1,7 +1,7 @@
 import { SECOND_MS } from './constants';
 import type { NextPeriod } from './events';
 import { mapTeams, type PerTeam, type Team } from './team';
-import type { MatchState, MatchTimings } from './types';
+import type { MatchState, MatchTimings, ReplayStep } from './types';
 
 export function getScore(state: MatchState): PerTeam<number> {
   return mapTeams((team) => state.sides[team].score);
@@ -10,6 +10,11 @@ export function getScore(state: MatchState): PerTeam<number> {
 /** Returns the score that new points are added to: the tie-break tally if there is one. */
 export function getRunningScore(state: MatchState): PerTeam<number> {
   return state.tieBreak?.score ?? getScore(state);
+}
+
+/** Returns the score after a step: the tie-break tally for a step within the tie-break. */
+export function getStepScore({ before, after }: ReplayStep): PerTeam<number> {
+  return before.tieBreak ? getRunningScore(after) : getScore(after);
 }
 
 export function isScoreLevel(state: MatchState): boolean {

@@ -3,6 +3,8 @@ import xor from 'lodash/xor';
 import type { RaidAction, RaidOutcome } from './events';
 import { getRaidingTeamPoints } from './raidRules';
 import type { Team } from './team';
+import { getEligibleRaiderIds } from './tieBreak';
+import type { MatchState } from './types';
 
 /** The part of a raid that Event Entry edits after the raider is picked. */
 export type RaidDraft = Omit<RaidAction, 'type' | 'team' | 'raiderId'>;
@@ -22,6 +24,12 @@ export function createRaidAction(
   draft: RaidDraft = EMPTY_RAID_DRAFT,
 ): RaidAction {
   return { ...draft, type: 'RAID', team, raiderId };
+}
+
+/** Returns `requestedId` if that player can raid, else the only player who can, else null. */
+export function getInitialRaiderId(state: MatchState, requestedId: string | undefined): string | null {
+  const eligibleIds = getEligibleRaiderIds(state);
+  return eligibleIds.find((playerId) => playerId === requestedId || eligibleIds.length === 1) ?? null;
 }
 
 /** Switches between EMPTY and SUCCESS to match the points entered. FAIL is kept. */

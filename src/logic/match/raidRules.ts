@@ -26,6 +26,10 @@ export function isDoOrDieRaid(rules: LeagueRules, state: MatchState): boolean {
   return rules.doOrDieEnabled && consecutiveEmptyRaidCount >= DO_OR_DIE_EMPTY_RAID_COUNT;
 }
 
+export function doesEmptyRaidFail(rules: LeagueRules, state: MatchState): boolean {
+  return isDoOrDieRaid(rules, state) || isFiveRaidsStage(state);
+}
+
 export function getTouchedIds(raid: Pick<RaidAction, 'defendersOut' | 'selfOutIds'>): string[] {
   return raid.defendersOut.filter((defenderId) => !raid.selfOutIds.includes(defenderId));
 }
@@ -43,14 +47,13 @@ export function normalizeRaid(raid: RaidAction): RaidAction {
 
 /** `state` is the state at the start of the raid. */
 export function getRaidRuling(rules: LeagueRules, state: MatchState, raid: RaidAction): RaidRuling {
-  const doOrDie = isDoOrDieRaid(rules, state);
-  const isForfeited = raid.outcome === 'EMPTY' && (doOrDie || isFiveRaidsStage(state));
+  const isForfeited = raid.outcome === 'EMPTY' && doesEmptyRaidFail(rules, state);
   const outcome = isForfeited ? 'FAIL' : raid.outcome;
   return {
     outcome,
     touchedIds: getTouchedIds(raid),
     raiderSelfOut: raid.raiderSelfOut || isForfeited,
-    doOrDie,
+    doOrDie: isDoOrDieRaid(rules, state),
     superTackle: outcome === 'FAIL' && isSuperTackleAvailable(rules, state),
   };
 }

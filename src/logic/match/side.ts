@@ -1,6 +1,6 @@
 import { SUSPENSION_DURATION_MS } from './constants';
 import type { Team } from './team';
-import type { MatchConfig, Player, PlayerRole, SideState } from './types';
+import type { MatchConfig, MatchState, Player, PlayerRole, SideState } from './types';
 
 export function getPlayer(config: MatchConfig, playerId: string): Player {
   const player = config.players.find(({ id }) => id === playerId);
@@ -15,6 +15,19 @@ export function getSquad(config: MatchConfig, team: Team): Player[] {
 export function getPlayerRole(side: SideState, playerId: string): PlayerRole {
   if (side.outQueue.includes(playerId)) return 'OUT';
   return side.lineup.includes(playerId) ? 'COURT' : 'RESERVE';
+}
+
+/** Lists COURT players by court position, OUT players in queue order and reserves in squad order. */
+export function getPlayerIdsWithRole(
+  config: MatchConfig,
+  state: MatchState,
+  team: Team,
+  role: PlayerRole,
+): readonly string[] {
+  const side = state.sides[team];
+  if (role === 'OUT') return side.outQueue;
+  const candidateIds = role === 'COURT' ? side.lineup : getSquad(config, team).map(({ id }) => id);
+  return candidateIds.filter((playerId) => getPlayerRole(side, playerId) === role);
 }
 
 /** Returns the 1-based position in the out queue, or null for a player who is not out. */

@@ -2,7 +2,7 @@ import type { RaidAction } from './events';
 import { getRaidingTeamPoints, getTouchedIds, isBonusAvailable } from './raidRules';
 import type { RuleError } from './ruleError';
 import { hasActivePlayer } from './side';
-import { getOpponent } from './team';
+import { getOpponent, type Team } from './team';
 import { getEligibleRaiderIds, isTieBreakDecided, isTossRequired } from './tieBreak';
 import type { MatchState, SideState } from './types';
 import { validateActivePlayer } from './validatePlayer';
@@ -15,6 +15,10 @@ export function validateRaidAvailability(state: MatchState): RuleError | null {
   if (!hasActivePlayer(state.sides.A) || !hasActivePlayer(state.sides.B))
     return { code: 'NO_ACTIVE_PLAYERS' };
   return null;
+}
+
+export function canTeamRaid(state: MatchState, team: Team): boolean {
+  return state.raidingTeam === team && validateRaidAvailability(state) === null;
 }
 
 function isRaidConsistent(raid: RaidAction): boolean {

@@ -1,8 +1,3 @@
-import { getSquad } from '../match/side';
-import { getTeamName, mapTeams, TEAMS, type PerTeam, type Team } from '../match/team';
-import type { MatchConfig, Player } from '../match/types';
-import { findTeamByName, getSavedPlayerLabel, validateTeamName, type SavedTeam } from '../teams/savedTeam';
-import { getNameKey, normalizeName } from '../text/names';
 import {
   getInvalidMinuteFields,
   getMatchOptions,
@@ -18,6 +13,11 @@ import {
   validateSquad,
   type PlayerDraft,
 } from './squadDraft';
+import { getSquad } from '../match/side';
+import { getTeamName, mapTeams, TEAMS, type PerTeam, type Team } from '../match/team';
+import type { MatchConfig, Player } from '../match/types';
+import { findTeamByName, getSavedPlayerLabel, validateTeamName, type SavedTeam } from '../teams/savedTeam';
+import { getNameKey, normalizeName } from '../text/names';
 
 /** The New Match form, as typed. */
 export interface MatchSetup {

@@ -1,10 +1,10 @@
 import { MAX_JERSEY_NUMBER, MAX_NAME_LENGTH, MAX_PASTE_LENGTH } from '../limits';
+import { padSquad, parseJersey, reuseKnownPlayerIds, type PlayerDraft } from './squadDraft';
 import { MAX_SQUAD_SIZE, STARTER_COUNT } from '../match/constants';
 import type { Result } from '../result';
 import { formatCount } from '../text/format';
 import { normalizeName, validateNameLength } from '../text/names';
 import { convertToAsciiDigits } from '../text/numbers';
-import { padSquad, parseJersey, reuseKnownPlayerIds, type PlayerDraft } from './squadDraft';
 
 /** Digits that are not part of a word, with any "#" or "No." before them. */
 const NUMBER = /(?:\b(?:no|jersey)\.?\s*|#\s*)?\b\d+\b/gi;

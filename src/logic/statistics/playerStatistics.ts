@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 
-import type { Match, Player } from '../match/types';
 import {
   calculateRaidFigures,
   getRaiderPoints,
@@ -8,6 +7,7 @@ import {
   isRaidStep,
   type RaidFigures,
 } from './raidFigures';
+import type { Match, Player } from '../match/types';
 
 const SUPER_10_MIN_POINTS = 10;
 const HIGH_5_MIN_POINTS = 5;

@@ -4,8 +4,6 @@ import { MAX_NAME_LENGTH } from '../limits';
 import type { MatchOverview } from '../match/overview';
 import { getNameKey, getSearchKey, splitCharacters, validateNameLength } from '../text/names';
 
-const MAX_SUGGESTION_COUNT = 8;
-
 export interface SavedPlayer {
   id: string;
   /** Empty for a player who has only a jersey number, or who is auto-named. */
@@ -37,6 +35,12 @@ export function validateTeamName(name: string): string | undefined {
   return getNameKey(name) === '' ? 'Enter a team name' : validateNameLength(name);
 }
 
+export function validateUniqueTeamName(name: string, otherTeams: SavedTeam[]): string | undefined {
+  return (
+    validateTeamName(name) ?? (findTeamByName(otherTeams, name) ? 'Another team has this name' : undefined)
+  );
+}
+
 /** Appends " (2)", " (3)" and so on to each new team whose name is taken. */
 export function assignUniqueNames(newTeams: SavedTeam[], savedTeams: SavedTeam[]): SavedTeam[] {
   const takenKeys = new Set(savedTeams.map(({ name }) => getNameKey(name)));
@@ -62,11 +66,7 @@ export function sortTeamsByLastMatch(teams: SavedTeam[], overviews: MatchOvervie
   return sortBy(teams, ({ id }) => rankByTeamId.get(id) ?? Infinity);
 }
 
-/** Returns the teams whose name contains `query`, except those that `enteredNames` already names. */
-export function suggestTeams(teams: SavedTeam[], query: string, enteredNames: string[]): SavedTeam[] {
+export function searchTeams(teams: SavedTeam[], query: string): SavedTeam[] {
   const queryKey = getSearchKey(query);
-  const enteredKeys = enteredNames.map(getNameKey);
-  return teams
-    .filter(({ name }) => getSearchKey(name).includes(queryKey) && !enteredKeys.includes(getNameKey(name)))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  return teams.filter(({ name }) => getSearchKey(name).includes(queryKey));
 }

@@ -1,6 +1,6 @@
-import type { Match, MatchConfig, ReplayStep } from '../match/types';
 import { formatTeamName } from './matchText';
 import { formatEventReference } from './ruleErrorText';
+import type { Match, MatchConfig, ReplayStep } from '../match/types';
 
 function listRulings(config: MatchConfig, step: ReplayStep | undefined): string[] {
   if (!step) return [];

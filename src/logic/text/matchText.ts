@@ -1,11 +1,11 @@
+import { formatDate } from './dates';
+import { formatList, formatScore, isolateName } from './format';
 import { FORMAT_NAMES } from '../match/formats';
 import { getWinningTeam, type MatchOverview, type TieBreakResult } from '../match/overview';
 import { getPlayer } from '../match/side';
 import { getLeadingTeam, getTeamName, type PerTeam, type Team, type TeamNames } from '../match/team';
 import type { TieBreakMethod } from '../match/tieBreak';
-import type { MatchConfig, MatchState, MatchTimings, Period } from '../match/types';
-import { formatDate } from './dates';
-import { formatList, formatScore, isolateName } from './format';
+import type { Match, MatchConfig, MatchState, MatchTimings, Period } from '../match/types';
 
 const PERIOD_TEXT: Record<Period, { label: string; name: string }> = {
   H1: { label: 'H1', name: 'First half' },
@@ -43,11 +43,10 @@ export function formatNamedScore(names: TeamNames, score: PerTeam<number>): stri
   return `${formatTeamName(names, 'A')} ${score.A}, ${formatTeamName(names, 'B')} ${score.B}`;
 }
 
-export function formatDateAndFormat({
-  createdAt,
-  format,
-}: Pick<MatchConfig, 'createdAt' | 'format'>): string {
-  return `${formatDate(createdAt)} · ${FORMAT_NAMES[format]}`;
+/** Example: "9 Jan 2027 · Men International · After overtime". */
+export function describeMatchDetails({ config, state }: Match): string {
+  const overtimeSuffix = state.overtimeNumber > 0 ? ' · After overtime' : '';
+  return `${formatDate(config.createdAt)} · ${FORMAT_NAMES[config.format]}${overtimeSuffix}`;
 }
 
 function getOvertimeSuffix(timings: MatchTimings, state: MatchState): string {

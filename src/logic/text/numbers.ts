@@ -1,3 +1,5 @@
+import { MINUTE_MS, SECOND_MS } from '../match/constants';
+
 /** The digit zero of Arabic, Persian and the Indic scripts. The other nine digits follow each one. */
 const ZERO_CODE_POINTS = [
   0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xff10,
@@ -22,4 +24,11 @@ export function parseInteger(text: string, range: IntegerRange): number | null {
   if (!/^\d+$/.test(digits)) return null;
   const value = Number(digits);
   return value >= range.min && value <= range.max ? value : null;
+}
+
+/** Returns milliseconds, or null when either field is invalid. */
+export function parseClock(minutesText: string, secondsText: string): number | null {
+  const minutes = parseInteger(minutesText, { min: 0, max: 99 });
+  const seconds = parseInteger(secondsText, { min: 0, max: 59 });
+  return minutes === null || seconds === null ? null : minutes * MINUTE_MS + seconds * SECOND_MS;
 }

@@ -1,13 +1,16 @@
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 
-import { getRunningScore } from '../match/periods';
-import { getOpponent, type Team } from '../match/team';
-import type { MatchConfig } from '../match/types';
-import type { RaidStep } from '../statistics/raidFigures';
 import { getScoreChanges } from './eventText';
 import { formatCount, formatScore, formatSignedNumber } from './format';
 import { formatPlayerName, formatPlayerNames, formatTeamName } from './matchText';
+import { applyEvent } from '../match/applyEvent';
+import type { RaidAction } from '../match/events';
+import { getRunningScore } from '../match/periods';
+import { normalizeRaid } from '../match/raidRules';
+import { getOpponent, type Team } from '../match/team';
+import type { MatchConfig, MatchState } from '../match/types';
+import { isRaidStep, type RaidStep } from '../statistics/raidFigures';
 
 export interface RaidPreview {
   title: string;
@@ -52,7 +55,18 @@ function describeCourtChanges(
   ]).join(' ');
 }
 
-export function createRaidPreview(config: MatchConfig, step: RaidStep, leftTeam: Team): RaidPreview {
+const PREVIEW_METADATA = { id: 'preview', matchId: '', matchClockMs: 0, createdAt: '' };
+
+/** Applies `raid` to `state` with the engine and describes the result. */
+export function createRaidPreview(
+  config: MatchConfig,
+  state: MatchState,
+  raid: RaidAction,
+  leftTeam: Team,
+): RaidPreview {
+  const step = applyEvent(config, state, { ...normalizeRaid(raid), ...PREVIEW_METADATA });
+  if (!isRaidStep(step)) throw new Error('step.ruling is null; expected a ruling for a RAID event');
+
   const scoreChanges = getScoreChanges(step);
   const pointLabels = scoreChanges.map(
     ({ team, delta }) => `${formatTeamName(config, team)} ${formatSignedNumber(delta)}`,

@@ -1,0 +1,38 @@
+import clamp from 'lodash/clamp';
+import type { ReactNode } from 'react';
+
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { CONTENT_COLUMN } from '@/theme/layout';
+
+import { ClockRow } from './ClockRow';
+import { Court } from './Court';
+import { LastEvent } from './LastEvent';
+import { LiveHeader } from './LiveHeader';
+import { MainActionButton } from './MainActionButton';
+import { PeriodControls } from './PeriodControls';
+import { TeamScores } from './TeamScores';
+import { Divider } from '../ui/Card';
+import { Column } from '../ui/Flex';
+import { Panel } from '../ui/Panel';
+
+/** The portrait layout. It never scrolls: the score shrinks with the screen and the court takes what is left. */
+export function ScorerDisplay(): ReactNode {
+  const { safeHeight, contentWidth, isShort } = useLayoutSize();
+  const scoreFontSize = Math.round(clamp((safeHeight - 480) * 0.34, 36, contentWidth * 0.268));
+  return (
+    <Column fill style={CONTENT_COLUMN}>
+      <LiveHeader />
+      <Column fill style={{ gap: isShort ? 6 : 10, paddingBottom: isShort ? 6 : 12 }}>
+        <Panel padded={false}>
+          <ClockRow compact={isShort} />
+          <Divider />
+          <TeamScores fontSize={scoreFontSize} compact={isShort} />
+        </Panel>
+        <Court />
+        <LastEvent />
+        <PeriodControls compact={isShort} />
+        <MainActionButton size={isShort ? 'regular' : 'large'} showDetail />
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,49 @@
+import { Redirect, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { getMatchHref } from '@/hooks/routes';
+import { MatchContext } from '@/store/MatchContext';
+import { useMatchCatalog } from '@/store/StoresContext';
+
+import { MatchLoader } from './MatchLoader';
+import { CloseScreen } from '../shell/CloseScreen';
+import { Column } from '../ui/Flex';
+import { Toast } from '../ui/Toast';
+
+interface MatchGateProps extends PropsWithChildren {
+  /** Whether the route shows an ended match. Any other match is redirected to its own screen. */
+  ended: boolean;
+}
+
+/** Provides the match that the route's `matchId` names, or shows why it is unavailable. */
+export function MatchGate({ ended, children }: MatchGateProps): ReactNode {
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  const match = useMatchCatalog('loadedMatches').find(({ config }) => config.id === matchId);
+  if (!match) return <MatchLoader matchId={matchId} />;
+
+  const hasEnded = match.progress.ending !== null;
+  if (hasEnded !== ended) return <Redirect href={getMatchHref(matchId, hasEnded ? 'summary' : 'live')} />;
+  return <MatchContext value={match}>{children}</MatchContext>;
+}
+
+/** Provides the match to a sheet. A link that has no Live Scoreboard underneath is redirected there. */
+export function MatchSheetGate({ children }: PropsWithChildren): ReactNode {
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  const match = useMatchCatalog('loadedMatches').find(({ config }) => config.id === matchId);
+  const isFocused = useIsFocused();
+  const isAboveScoreboard = useNavigation()
+    .getState()
+    ?.routes.some(
+      ({ name, params = {} }) =>
+        name === 'match/[matchId]/live' && 'matchId' in params && params.matchId === matchId,
+    );
+
+  if (!isAboveScoreboard) return <Redirect href={getMatchHref(matchId, 'live')} />;
+  if (!match || match.progress.ending) return <CloseScreen />;
+  return (
+    <Column fill aria-hidden={!isFocused}>
+      <MatchContext value={match}>{children}</MatchContext>
+      <Toast />
+    </Column>
+  );
+}
