@@ -1,0 +1,96 @@
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import { useStartOfDay } from '@/hooks/useStartOfDay';
+import type { MatchOverview } from '@/logic/match/overview';
+import { formatMonth } from '@/logic/text/dates';
+import { useMatchCatalog, useStores } from '@/store/StoresContext';
+
+import { createMatchItems, searchHistory, type HistoryItem } from './historyItems';
+import { SwipeableMatchCard } from './SwipeableMatchCard';
+import { NewMatchButton } from '../home/NewMatchButton';
+import { DeleteMatchSheet } from '../match/DeleteMatchSheet';
+import { UnreadableRow } from '../shell/UnreadableRow';
+import { Dialog } from '../ui/Dialog';
+import { EmptyState } from '../ui/EmptyState';
+import { ScrollContent } from '../ui/Screen';
+import { SearchableList } from '../ui/SearchableList';
+import { SectionLabel } from '../ui/Text';
+
+export function HistoryList(): ReactNode {
+  const { matchStore } = useStores();
+  const overviews = useMatchCatalog('overviews');
+  const unreadableMatches = useMatchCatalog('unreadableMatches');
+  const todayEpochMs = useStartOfDay();
+  const [query, setQuery] = useState('');
+  const [overviewToDelete, setOverviewToDelete] = useState<MatchOverview | null>(null);
+  const matchItems = useMemo(() => createMatchItems(overviews), [overviews]);
+
+  function closeDialog(): void {
+    setOverviewToDelete(null);
+  }
+
+  function deleteMatch(matchId: string): void {
+    matchStore.deleteMatch(matchId);
+    closeDialog();
+  }
+
+  // The keys stop FlashList from recycling an open swipe or confirmation onto another match.
+  function renderItem({ item }: { item: HistoryItem }): ReactElement {
+    switch (item.type) {
+      case 'MONTH':
+        return <SectionLabel style={{ paddingTop: 6 }}>{formatMonth(item.isoDate)}</SectionLabel>;
+      case 'UNREADABLE':
+        return (
+          <UnreadableRow
+            key={item.key}
+            subject="match"
+            error={item.record.error}
+            onDelete={() => deleteMatch(item.record.id)}
+          />
+        );
+      case 'MATCH':
+        return (
+          <SwipeableMatchCard
+            key={item.key}
+            overview={item.overview}
+            todayEpochMs={todayEpochMs}
+            onDelete={setOverviewToDelete}
+          />
+        );
+    }
+  }
+
+  if (overviews.length + unreadableMatches.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon={History}
+          title="Finished matches appear here"
+          message="Each one keeps its result, statistics and raid log."
+        >
+          <NewMatchButton />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <SearchableList
+        query={query}
+        onQueryChange={setQuery}
+        items={searchHistory(matchItems, unreadableMatches, query)}
+        renderItem={renderItem}
+      />
+      {overviewToDelete && (
+        <Dialog onClose={closeDialog}>
+          <DeleteMatchSheet
+            overview={overviewToDelete}
+            onConfirm={() => deleteMatch(overviewToDelete.id)}
+            onCancel={closeDialog}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
