@@ -1,13 +1,14 @@
 import type { Services } from '@/services/types';
 
 import { createFakeAdProvider, parseAdMode } from '../fakeAdProvider';
+import { indexedDbKeyValueStore } from './indexedDbKeyValueStore';
 import { previewFileService } from './previewFileService';
 import { createPreviewReminderScheduler } from './previewReminderScheduler';
 import { PreviewTimePicker } from './PreviewTimePicker';
 
 /**
  * Browser replacements for the services that only phones have.
- * `query` accepts `ad=fixed|null|delayed` and `notifications=denied`.
+ * `query` accepts `ad=fixed|null|delayed`, `notifications=denied` and `store=indexeddb`.
  */
 export function createPreviewServices(query: URLSearchParams): Partial<Services> {
   return {
@@ -16,5 +17,6 @@ export function createPreviewServices(query: URLSearchParams): Partial<Services>
     fileService: previewFileService,
     haptics: { playFeedback: (kind) => console.debug(`Haptic feedback: ${kind}`) },
     TimePicker: PreviewTimePicker,
+    ...(query.get('store') === 'indexeddb' && { keyValueStore: indexedDbKeyValueStore }),
   };
 }

@@ -1,0 +1,11 @@
+import { del, get, keys, set } from 'idb-keyval';
+
+import type { KeyValueStore } from '@/services/types';
+
+/** For data past the 5 MB of localStorage, which backs AsyncStorage in a browser. */
+export const indexedDbKeyValueStore: KeyValueStore = {
+  get: async (key) => (await get<string>(key)) ?? null,
+  set: (key, value) => set(key, value),
+  remove: (key) => del(key),
+  getAllKeys: () => keys<string>(),
+};
