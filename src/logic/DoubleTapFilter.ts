@@ -1,5 +1,5 @@
 export const DOUBLE_TAP_INTERVAL_MS = 350;
-const DOUBLE_TAP_RADIUS = 20;
+export const DOUBLE_TAP_RADIUS = 20;
 
 export interface Tap {
   controlId: string;

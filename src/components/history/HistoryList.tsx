@@ -67,7 +67,7 @@ export function HistoryList(): ReactNode {
         <EmptyState
           icon={History}
           title="Finished matches appear here"
-          message="Each one keeps its result, statistics and raid log."
+          message="Each one keeps its result, its statistics and a log of every raid."
         >
           <NewMatchButton />
         </EmptyState>

@@ -66,7 +66,7 @@ export function Court(): ReactNode {
   const { contentWidth } = useLayoutSize();
   const [courtHeight, setCourtHeight] = useState(FORMATION_ROWS.length * MIN_TOUCH_SIZE);
   const cellWidth = (contentWidth / 2 - 14) / 3;
-  const cellHeight = Math.min(cellWidth * 1.15, (courtHeight - 8) / FORMATION_ROWS.length);
+  const cellHeight = Math.min(cellWidth * 1.25, (courtHeight - 8) / FORMATION_ROWS.length);
   return (
     <Panel fill padded={false}>
       <Row fill onLayout={({ nativeEvent }) => setCourtHeight(nativeEvent.layout.height)}>

@@ -24,9 +24,8 @@ function TimeoutButton({ team }: { team: Team }): ReactNode {
   const { config, state } = useMatch();
   const { dispatchCommand } = useMatchCommands();
   const remainingCount = getRemainingTimeoutCount(state, team);
-  const isTimedPeriod = validateTimedPeriod(state) === null;
-  const isEnabled = isTimedPeriod && remainingCount > 0;
-  const disabledReason = isTimedPeriod ? 'None left' : 'No timeouts';
+  const isEnabled = validateTimedPeriod(state) === null && remainingCount > 0;
+  const disabledReason = state.period === 'BREAK' ? 'After break' : 'None left';
   return (
     <Touchable
       aria-label={`Timeout for ${formatTeamName(config, team)}, ${remainingCount} left`}

@@ -12,7 +12,7 @@ import { useMatch } from '@/store/MatchContext';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flex';
 import { SheetScreen } from '../ui/SheetScreen';
-import { Text } from '../ui/Text';
+import { Paragraph } from '../ui/Text';
 
 export function PeriodEndSheet(): ReactNode {
   const match = useMatch();
@@ -22,8 +22,8 @@ export function PeriodEndSheet(): ReactNode {
   const message = useTimeValue((epochMs) => getPeriodEndMessage(match, epochMs));
   const canLogLastRaid = hasPeriodExpired(match) && validateRaidAvailability(match.state) === null;
   return (
-    <SheetScreen title={getPeriodEndTitle(match)} trailing={null}>
-      <Text color="textSecondary">{message}</Text>
+    <SheetScreen title={getPeriodEndTitle(match)} hasCancelButton>
+      <Paragraph>{message}</Paragraph>
       {getPeriodEndChoices(match).map(({ label, command }, index) => (
         <Button
           key={label}

@@ -20,7 +20,7 @@ export function ScorerDisplay(): ReactNode {
   const { safeHeight, contentWidth, isShort } = useLayoutSize();
   const scoreFontSize = Math.round(clamp((safeHeight - 480) * 0.34, 36, contentWidth * 0.268));
   return (
-    <Column fill style={CONTENT_COLUMN}>
+    <Column fill style={[CONTENT_COLUMN, !isShort && { paddingTop: 6, gap: 6 }]}>
       <LiveHeader />
       <Column fill style={{ gap: isShort ? 6 : 10, paddingBottom: isShort ? 6 : 12 }}>
         <Panel padded={false}>

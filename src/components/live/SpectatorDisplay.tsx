@@ -8,7 +8,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useMatchCommands } from '@/hooks/useMatchCommands';
 import { isDoOrDieRaid } from '@/logic/match/raidRules';
 import { getActivePlayerIds } from '@/logic/match/side';
-import { getTeamName, type Team } from '@/logic/match/team';
+import { getLongestNameLength, getTeamName, type Team } from '@/logic/match/team';
 import { canTeamRaid } from '@/logic/match/validateRaid';
 import { describeStoppedClock, describeTieBreakStage } from '@/logic/text/liveText';
 import { formatTeamName, getPeriodLabel } from '@/logic/text/matchText';
@@ -38,7 +38,7 @@ function TeamColumn({ team, scale }: { team: Team; scale: number }): ReactNode {
   const { palette } = useTheme();
   const side = state.sides[team];
   const activeCount = getActivePlayerIds(side).length;
-  const hasLongName = Math.max(config.teamAName.length, config.teamBName.length) > MAX_LARGE_NAME_LENGTH;
+  const hasLongName = getLongestNameLength(config) > MAX_LARGE_NAME_LENGTH;
   return (
     <Column fill align="center" justify="center" style={styles.teamColumn}>
       <Column justify="flex-end" style={{ height: 60 * scale }}>

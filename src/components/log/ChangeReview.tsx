@@ -17,7 +17,7 @@ import { ConfirmationButtons } from '../ui/Confirmation';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { SheetScreen } from '../ui/SheetScreen';
-import { Caption, Text } from '../ui/Text';
+import { Caption, Paragraph, Text } from '../ui/Text';
 
 function RefusedChange({ error, onCancel }: { error: RuleError; onCancel: () => void }): ReactNode {
   const { config } = useMatch();
@@ -32,6 +32,7 @@ function RefusedChange({ error, onCancel }: { error: RuleError; onCancel: () => 
   return (
     <SheetScreen
       title="Cannot change this"
+      hasCancelButton
       footer={
         <ConfirmationButtons
           confirmLabel="Corrections"
@@ -49,9 +50,9 @@ function RefusedChange({ error, onCancel }: { error: RuleError; onCancel: () => 
             : `${reason}.`
         }
       />
-      <Text color="textSecondary">
+      <Paragraph>
         Nothing was saved. Use Corrections to set the score, court, raiding team or clock directly.
-      </Text>
+      </Paragraph>
     </SheetScreen>
   );
 }
@@ -71,7 +72,7 @@ export function ChangeReview({ description, ...props }: ChangeReviewProps): Reac
   if (!result.ok) return <RefusedChange error={result.error} onCancel={props.onCancel} />;
   return (
     <CommandSheet cancelLabel="Back" {...props}>
-      <Text color="textSecondary">{description}</Text>
+      <Paragraph>{description}</Paragraph>
       <Panel>
         <ScoreLine names={match.config} score={getRunningScore(result.value.state)} fontSize={44}>
           <Caption>Was</Caption>

@@ -36,7 +36,7 @@ function RaidEditor({ step }: { step: RaidStep }): ReactNode {
   return (
     <RaidForm
       title="Edit raid"
-      trailing={null}
+
       state={before}
       raiderId={raiderId}
       draft={draft}

@@ -25,7 +25,7 @@ export function CommandSheet({ title, command, onCancel, children, ...props }: C
   return (
     <SheetScreen
       title={title}
-      trailing={null}
+      hasCancelButton
       footer={
         <ConfirmationButtons
           {...props}

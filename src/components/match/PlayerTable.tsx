@@ -73,7 +73,7 @@ export function PlayerTableRow<Entry>({
     <MaxFontScaleContext value={MAX_FIXED_LAYOUT_FONT_SCALE}>
       <PlayerChip player={player} team={team} size={32} />
       <Column fill style={styles.name}>
-        <Text variant="small" numberOfLines={2}>
+        <Text variant="small" numberOfLines={3}>
           {player.label}
         </Text>
         {note ? <Caption color={`team${team}Text`}>{note}</Caption> : null}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CommandSheet } from '../match/CommandSheet';
-import { Text } from '../ui/Text';
+import { Paragraph } from '../ui/Text';
 
 export function AbandonSheet(): ReactNode {
   return (
@@ -12,9 +12,7 @@ export function AbandonSheet(): ReactNode {
       destructive
       command={{ type: 'ABANDON' }}
     >
-      <Text color="textSecondary">
-        It stays in History with its score so far and no winner. You can reopen it later.
-      </Text>
+      <Paragraph>It stays in History with its score so far and no winner. You can reopen it later.</Paragraph>
     </CommandSheet>
   );
 }

@@ -10,7 +10,7 @@ import { useServices } from '@/store/ServicesContext';
 
 import { CommandSheet } from '../match/CommandSheet';
 import { Column, Row } from '../ui/Flex';
-import { Caption, FieldError, Text } from '../ui/Text';
+import { Caption, FieldError, Paragraph } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 const FIELD_LABELS = ['Minutes', 'Seconds'] as const;
@@ -29,7 +29,7 @@ export function ClockSheet(): ReactNode {
   const error = command ? getRefusalReason(command) : 'Enter whole minutes, and seconds from 0 to 59';
   return (
     <CommandSheet title="Set the clock" confirmLabel="Set clock" command={error ? null : command}>
-      <Text color="textSecondary">{`${getPeriodName(match.config, match.state)}: how much time is left?`}</Text>
+      <Paragraph>{`${getPeriodName(match.config, match.state)}: how much time is left?`}</Paragraph>
       <Row gap={8}>
         {FIELD_LABELS.map((label) => (
           <Column key={label} gap={4} fill>

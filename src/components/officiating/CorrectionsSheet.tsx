@@ -21,7 +21,7 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { SheetScreen } from '../ui/SheetScreen';
 import { TeamStripe } from '../ui/TeamStripe';
-import { Text } from '../ui/Text';
+import { Paragraph, Text } from '../ui/Text';
 
 function ScoreCorrectionRow({ team }: { team: Team }): ReactNode {
   const { config, state } = useMatch();
@@ -60,9 +60,9 @@ export function CorrectionsSheet(): ReactNode {
   const turnCorrection = { type: 'TURN_CORRECTION', team: getOpponent(state.raidingTeam) } as const;
   return (
     <SheetScreen title="Corrections">
-      <Text color="textSecondary">
+      <Paragraph>
         Make the scoreboard agree with the referee. Each change is logged and can be undone.
-      </Text>
+      </Paragraph>
       <ListCard>
         {teams.map((team) => (
           <ScoreCorrectionRow key={team} team={team} />

@@ -10,7 +10,7 @@ import { CloseScreen } from '../shell/CloseScreen';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flex';
 import { SheetScreen } from '../ui/SheetScreen';
-import { Text } from '../ui/Text';
+import { Paragraph } from '../ui/Text';
 
 interface TeamChoiceSheetProps {
   title: string;
@@ -24,7 +24,7 @@ function TeamChoiceSheet({ title, message, actionType }: TeamChoiceSheetProps): 
   const teams = useDisplayOrder();
   return (
     <SheetScreen title={title}>
-      <Text color="textSecondary">{message}</Text>
+      <Paragraph>{message}</Paragraph>
       <Row gap={8} align="stretch">
         {teams.map((team) => (
           <Button

@@ -19,7 +19,7 @@ import { MaxFontScaleContext, Text } from '../ui/Text';
 
 interface RaidFormProps extends RaidFieldsProps {
   title: string;
-  trailing: ReactNode;
+  trailing?: ReactNode;
   confirmLabel: string;
   onConfirm: (raid: RaidAction) => void;
 }
@@ -74,7 +74,14 @@ export function RaidForm({
 
   return (
     <MaxFontScaleContext value={MAX_FIXED_LAYOUT_FONT_SCALE}>
-      <SheetScreen title={title} titleLineCount={1} trailing={trailing} wide={isLandscape} footer={footer}>
+      <SheetScreen
+        title={title}
+        titleLineCount={1}
+        trailing={trailing}
+        hasCancelButton
+        wide={isLandscape}
+        footer={footer}
+      >
         <RaidFields {...fieldProps} />
       </SheetScreen>
     </MaxFontScaleContext>

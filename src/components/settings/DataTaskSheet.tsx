@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { ConfirmationSheet } from '../ui/Confirmation';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { Paragraph } from '../ui/Text';
 
 function MessageSheet({
   title,
@@ -20,10 +20,8 @@ function MessageSheet({
   onClose: () => void;
 }): ReactNode {
   return (
-    <Sheet title={title} trailing={null} onClose={onClose} footer={<Button label="OK" onPress={onClose} />}>
-      <Text role="alert" color="textSecondary">
-        {message}
-      </Text>
+    <Sheet title={title} hasCancelButton onClose={onClose} footer={<Button label="OK" onPress={onClose} />}>
+      <Paragraph role="alert">{message}</Paragraph>
     </Sheet>
   );
 }
@@ -34,7 +32,7 @@ export function DataTaskSheet({ state, tasks }: { state: DataTaskState; tasks: D
     case 'RUNNING': {
       const title = state.task === 'RESTORE' ? 'Restoring' : 'Deleting';
       return (
-        <Sheet title={title} trailing={null} onClose={onClose}>
+        <Sheet title={title} hasCancelButton onClose={onClose}>
           <ProgressBar label={title} fraction={state.fraction} />
         </Sheet>
       );

@@ -37,7 +37,7 @@ export function PasteDialog({ onPaste, onClose }: PasteDialogProps): ReactNode {
   );
   return (
     <Dialog onClose={onClose}>
-      <Sheet title="Paste a squad" trailing={null} onClose={onClose} footer={footer}>
+      <Sheet title="Paste a squad" hasCancelButton onClose={onClose} footer={footer}>
         <Text variant="small" color="textSecondary">
           One player a line, from a chat or a spreadsheet. The first seven start.
         </Text>

@@ -6,7 +6,10 @@ import { EmptyState } from '../ui/EmptyState';
 import { Screen, ScrollContent } from '../ui/Screen';
 
 /** Wraps each route rather than the root layout, so that the stores keep unsaved data through a render error. */
-export class RouteErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+export class RouteErrorBoundary extends Component<
+  PropsWithChildren<{ isTab?: boolean }>,
+  { hasError: boolean }
+> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
@@ -16,7 +19,7 @@ export class RouteErrorBoundary extends Component<PropsWithChildren, { hasError:
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen title="Raidbook">
+      <Screen title="Raidbook" isTab={this.props.isTab}>
         <ScrollContent>
           <EmptyState
             icon={TriangleAlert}

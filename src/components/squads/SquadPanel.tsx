@@ -13,6 +13,7 @@ import { SquadLists } from './SquadLists';
 import { ActionButton } from '../match/ActionButton';
 import { Button } from '../ui/Button';
 import { FooterHint } from '../ui/FooterHint';
+import { Pill } from '../ui/Pill';
 import { SheetScreen } from '../ui/SheetScreen';
 
 interface Selection {
@@ -38,7 +39,7 @@ function SubstitutionButton({ outgoing, incoming, onDone }: Selection & { onDone
     );
   }
   if (!outgoing || !incoming)
-    return <FooterHint text="Clock paused. To substitute, pick a player and a reserve of the same team" />;
+    return <FooterHint text="To substitute, pick a player and a reserve of the same team" />;
 
   const action: SubstitutionAction = {
     type: 'SUBSTITUTION',
@@ -74,6 +75,7 @@ export function SquadPanel(): ReactNode {
   return (
     <SheetScreen
       title="Squads"
+      trailing={<Pill label={isClockRunning(match) ? 'Clock running' : 'Clock paused'} />}
       footer={<SubstitutionButton {...selection} onDone={() => setSelection(NO_SELECTION)} />}
     >
       <SquadLists

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMatchOverview } from '@/logic/match/overview';
+import { getLongestNameLength } from '@/logic/match/team';
 import { getMatchHighlights } from '@/logic/statistics/highlights';
 import { calculateTimeline } from '@/logic/statistics/timeline';
 import { formatDate } from '@/logic/text/dates';
@@ -21,11 +22,12 @@ import { Title } from '../ui/Title';
 
 export const RESULT_CARD_SIZE = { width: 360, height: 450 };
 const PADDING = 16;
-const CHART_HEIGHT = 116;
+const MAX_SINGLE_LINE_NAME_LENGTH = 14;
 
 /** The view that is captured as the result image. It ignores the theme and the system text size. */
 export function ResultCard({ ref }: { ref: Ref<View> }): ReactNode {
   const match = useMatch();
+  const hasLongName = getLongestNameLength(match.config) > MAX_SINGLE_LINE_NAME_LENGTH;
   return (
     <ThemeContext value="dark">
       <MaxFontScaleContext value={1}>
@@ -41,12 +43,12 @@ export function ResultCard({ ref }: { ref: Ref<View> }): ReactNode {
           <Title align="center" numberOfLines={2}>
             {describeResult(getMatchOverview(match))}
           </Title>
-          <FinalScore fontSize={72} />
+          <FinalScore fontSize={hasLongName ? 60 : 72} />
           <TimelineChart
             match={match}
             timeline={calculateTimeline(match)}
             width={RESULT_CARD_SIZE.width - 2 * PADDING}
-            height={CHART_HEIGHT}
+            height={hasLongName ? 104 : 124}
           />
           <Column gap={4}>
             <Divider />

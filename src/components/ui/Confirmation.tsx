@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Row } from './Flex';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { Paragraph } from './Text';
 
 interface ConfirmationButtonsProps {
   confirmLabel: string;
@@ -44,8 +44,8 @@ interface ConfirmationProps extends ConfirmationButtonsProps {
 
 export function ConfirmationSheet({ title, message, ...props }: ConfirmationProps): ReactNode {
   return (
-    <Sheet title={title} trailing={null} onClose={props.onCancel} footer={<ConfirmationButtons {...props} />}>
-      <Text color="textSecondary">{message}</Text>
+    <Sheet title={title} hasCancelButton onClose={props.onCancel} footer={<ConfirmationButtons {...props} />}>
+      <Paragraph>{message}</Paragraph>
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { RADII } from '@/theme/layout';
 
 import { Column } from './Flex';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Paragraph } from './Text';
 import { Title } from './Title';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -28,9 +28,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       )}
       <Column gap={8} style={styles.text}>
         <Title align="center">{title}</Title>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
+        <Paragraph align="center">{message}</Paragraph>
       </Column>
       <Column gap={8}>{children}</Column>
     </Column>

@@ -21,8 +21,9 @@ const WIDE_MAX_WIDTH = 860;
 export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
-  /** Replaces the header's Close button. Null omits it. */
   trailing?: ReactNode;
+  /** Set when the sheet has a button that closes it, to omit the header's Close button. */
+  hasCancelButton?: boolean;
   /** Stays visible while the body scrolls. */
   footer?: ReactNode;
   /** Gives the full height to a child that scrolls itself. */
@@ -35,6 +36,7 @@ export function Sheet({
   title,
   onClose,
   trailing,
+  hasCancelButton = false,
   footer,
   hasList = false,
   wide = false,
@@ -68,10 +70,9 @@ export function Sheet({
                 <Title fill numberOfLines={titleLineCount}>
                   {title}
                 </Title>
-                {trailing === undefined ? (
+                {trailing}
+                {!hasCancelButton && (
                   <IconButton icon={X} label="Close" onPress={onClose} style={styles.closeButton} />
-                ) : (
-                  trailing
                 )}
               </Row>
             </View>

@@ -57,6 +57,11 @@ export function Caption(props: TextProps): ReactNode {
   return <Text variant="caption" color="textSecondary" {...props} />;
 }
 
+/** Running text. Its line height is loose enough for the tallest fallback fonts. */
+export function Paragraph(props: TextProps): ReactNode {
+  return <Text color="textSecondary" style={{ lineHeight: 23, paddingBottom: 4 }} {...props} />;
+}
+
 export function SectionLabel(props: TextProps): ReactNode {
   return <Text role="heading" variant="sectionLabel" color="textSecondary" {...props} />;
 }

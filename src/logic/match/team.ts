@@ -20,6 +20,10 @@ export function getTeamName(names: TeamNames, team: Team): string {
   return team === 'A' ? names.teamAName : names.teamBName;
 }
 
+export function getLongestNameLength({ teamAName, teamBName }: TeamNames): number {
+  return Math.max(teamAName.length, teamBName.length);
+}
+
 /** Returns null when the scores are level. */
 export function getLeadingTeam(score: PerTeam<number>): Team | null {
   if (score.A === score.B) return null;

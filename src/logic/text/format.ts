@@ -41,8 +41,9 @@ export function formatPercentage(percentage: number | null): string {
 
 /**
  * Wraps a right-to-left name in Unicode isolates. Without them, the name would reorder the numbers and the
- * other names beside it in an English sentence.
+ * other names beside it in an English sentence. The left-to-right mark sets the direction of a sentence that
+ * starts with the name.
  */
 export function isolateName(name: string): string {
-  return /[\u0590-\u08FF]/.test(name) ? `\u2068${name}\u2069` : name;
+  return /[\u0590-\u08FF]/.test(name) ? `\u200E\u2068${name}\u2069` : name;
 }
