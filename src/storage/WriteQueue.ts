@@ -24,6 +24,12 @@ export class WriteQueue extends Observable<{ hasUnsavedData: boolean }> {
     void this.flushJobs();
   }
 
+  /** Enqueues a job that frees space, and after it retries the jobs that a full store rejected. */
+  enqueueRemoval(jobKey: string, job: WriteJob): void {
+    this.pendingJobs.set(jobKey, job);
+    void this.flushJobs().then(() => this.flushJobs());
+  }
+
   hasPendingJob(jobKey: string): boolean {
     return this.pendingJobs.has(jobKey);
   }

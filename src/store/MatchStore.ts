@@ -123,9 +123,9 @@ export class MatchStore extends Observable<MatchCatalog> {
       loadedMatches: loadedMatches.filter(({ config }) => config.id !== matchId),
       unreadableMatches: unreadableMatches.filter(({ id }) => id !== matchId),
     });
-    this.writeQueue.enqueueJob(getRecordKey('match', matchId), () => this.repository.deleteMatch(matchId));
-    // A second pass retries the writes that failed before the deletion freed space.
-    void this.writeQueue.flushJobs();
+    this.writeQueue.enqueueRemoval(getRecordKey('match', matchId), () =>
+      this.repository.deleteMatch(matchId),
+    );
   }
 
   /** Writes before it updates memory, and rejects when the store fails. */

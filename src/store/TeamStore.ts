@@ -45,6 +45,6 @@ export class TeamStore extends Observable<TeamCatalog> {
       teams: this.snapshot.teams.filter(({ id }) => id !== teamId),
       unreadableTeams: this.snapshot.unreadableTeams.filter(({ id }) => id !== teamId),
     });
-    this.writeQueue.enqueueJob(key, () => this.keyValueStore.remove(key));
+    this.writeQueue.enqueueRemoval(key, () => this.keyValueStore.remove(key));
   }
 }
