@@ -50,10 +50,14 @@ export class MatchRepository {
       if (index.get(id)) continue;
 
       const result = await readStoredMatch(this.store, id);
-      if (!result.ok) unreadableMatches.push({ id, error: result.error });
-      else if (!result.value.match.progress.ending || !result.value.isCacheCurrent)
-        matches.push(result.value.match);
-      else index.set(id, createIndexEntry(result.value.match));
+      if (!result.ok) {
+        unreadableMatches.push({ id, error: result.error });
+        continue;
+      }
+      const { match, isCacheCurrent } = result.value;
+      const isIndexedWithoutOverview = storedIndex.get(id) === null;
+      if (!match.progress.ending || isIndexedWithoutOverview || !isCacheCurrent) matches.push(match);
+      else index.set(id, getMatchOverview(match));
     }
 
     this.index = index;
@@ -74,8 +78,11 @@ export class MatchRepository {
     if (this.index.get(id)) await this.writeIndex(new Map(this.index).set(id, null));
     await writeEventLog(this.store, match);
     await writeMatchValue(this.store, match);
-    if (isNew || match.progress.ending)
-      await this.writeIndex(new Map(this.index).set(id, createIndexEntry(match)));
+    if (isNew || match.progress.ending) {
+      // Set before the write: a rejected write can still store the overview, which the next save must remove.
+      this.index.set(id, createIndexEntry(match));
+      await this.writeIndex();
+    }
   }
 
   /** Adds complete matches with one index write. Each becomes visible only after its event log is stored. */
