@@ -48,10 +48,15 @@ export function startMatch(
 
 /** Rejects when the store fails. Memory then shows what is still stored. */
 export async function deleteAllData(stores: Stores, onProgress: ProgressListener): Promise<void> {
-  stores.writeQueue.discardAllJobs();
-  try {
-    await stores.writeQueue.runExclusively(() => removeAllData(stores.services.keyValueStore, onProgress));
-  } finally {
-    await loadStores(stores);
-  }
+  const { services, writeQueue } = stores;
+  writeQueue.discardAllJobs();
+  await writeQueue.runExclusively(async () => {
+    try {
+      await removeAllData(services.keyValueStore, onProgress);
+    } finally {
+      await loadStores(stores);
+      // A job enqueued during the removal holds deleted data.
+      writeQueue.discardAllJobs();
+    }
+  });
 }
