@@ -71,6 +71,10 @@ export class MatchRepository {
     };
   }
 
+  hasMatch(matchId: string): boolean {
+    return this.index.has(matchId);
+  }
+
   async saveMatch(match: Match): Promise<void> {
     const { id } = match.config;
     const isNew = !this.index.has(id);
@@ -87,13 +91,12 @@ export class MatchRepository {
 
   /** Adds complete matches with one index write. Each becomes visible only after its event log is stored. */
   async importMatches(matches: Match[]): Promise<void> {
-    const index = new Map(this.index);
     for (const match of matches) {
       await writeEventLog(this.store, match);
       await writeMatchValue(this.store, match);
-      index.set(match.config.id, createIndexEntry(match));
+      this.index.set(match.config.id, createIndexEntry(match));
     }
-    await this.writeIndex(index);
+    await this.writeIndex();
   }
 
   async deleteMatch(matchId: string): Promise<void> {

@@ -128,14 +128,18 @@ export class MatchStore extends Observable<MatchCatalog> {
     );
   }
 
-  /** Writes before it updates memory, and rejects when the store fails. */
+  /** Writes before it updates memory. Rejects when the store fails, and lists the matches stored until then. */
   async importMatches(matches: Match[]): Promise<void> {
     for (const { config } of matches) this.writeQueue.discardJob(getRecordKey('match', config.id));
-    await this.writeQueue.runExclusively(() => this.repository.importMatches(matches));
-    this.updateSnapshot({
-      loadedMatches: this.mergeLoadedMatches(matches.filter(({ progress }) => !progress.ending)),
-      overviews: this.mergeOverviews(matches),
-    });
+    try {
+      await this.writeQueue.runExclusively(() => this.repository.importMatches(matches));
+    } finally {
+      const storedMatches = matches.filter(({ config }) => this.repository.hasMatch(config.id));
+      this.updateSnapshot({
+        loadedMatches: this.mergeLoadedMatches(storedMatches.filter(({ progress }) => !progress.ending)),
+        overviews: this.mergeOverviews(storedMatches),
+      });
+    }
   }
 
   private mergeOverviews(matches: Match[]): MatchOverview[] {

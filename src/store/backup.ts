@@ -63,6 +63,9 @@ export async function restoreBackup(
 ): Promise<void> {
   stores.teamStore.saveTeams(plan.teams);
   await stores.writeQueue.flushJobs();
+  if (stores.writeQueue.getSnapshot().hasUnsavedData) {
+    throw new Error('hasUnsavedData is true after flushJobs; expected a writable store');
+  }
   await processInBatches(
     plan.matches,
     (batch) => stores.matchStore.importMatches(batch.map(replayBackupMatch)),
