@@ -6,6 +6,9 @@ import type { MatchProgress, MatchRecord } from '@/logic/match/types';
 
 import { DurationSchema, EndedStatusSchema, hasUniqueIds, TeamSchema, TimestampSchema } from './common';
 
+/** Above the limit for logging an action, because an edit can add LONA entries to a full log. */
+const MAX_STORED_EVENT_COUNT = 2 * MAX_EVENT_COUNT;
+
 const PlayerIdsSchema = v.array(v.string());
 
 const COMMON_ENTRIES = {
@@ -77,7 +80,7 @@ export const EventLogSchema = v.object({
   progress: ProgressSchema,
   events: v.pipe(
     v.array(EventSchema),
-    v.maxLength(MAX_EVENT_COUNT),
+    v.maxLength(MAX_STORED_EVENT_COUNT),
     v.check((events) => hasUniqueIds(events)),
   ),
 }) satisfies v.GenericSchema<Omit<MatchRecord, 'config'>>;
