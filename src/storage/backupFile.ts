@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
 import { MAX_BACKUP_MEGABYTES, MAX_MATCH_COUNT } from '@/logic/limits';
+import { canFinishMatch } from '@/logic/match/periods';
 import { replayEvents } from '@/logic/match/replay';
 import type { Match, MatchRecord } from '@/logic/match/types';
-import type { SavedTeam } from '@/logic/teams/savedTeam';
+import { validateTeamName, type SavedTeam } from '@/logic/teams/savedTeam';
 import type { PickedFile } from '@/services/types';
 
 import { processInBatches, type ProgressListener } from './batches';
@@ -62,8 +63,20 @@ function parseEnvelope(text: string): v.InferOutput<typeof EnvelopeSchema> {
 function parseMatchRecord(json: unknown): MatchRecord {
   const result = v.safeParse(MatchRecordSchema, json, { abortEarly: true });
   if (!result.success) throw new BackupError('CORRUPT');
-  replayBackupMatch(result.output);
+  const { config, progress, state } = replayBackupMatch(result.output);
+  if (progress.ending?.status === 'FINISHED' && !canFinishMatch(config, state)) {
+    throw new BackupError('CORRUPT');
+  }
   return result.output;
+}
+
+function hasValidIdsAndNames({ teams, matches }: Backup): boolean {
+  const configs = matches.map(({ config }) => config);
+  const teamNames = [
+    ...teams.map(({ name }) => name),
+    ...configs.flatMap(({ teamAName, teamBName }) => [teamAName, teamBName]),
+  ];
+  return hasUniqueIds(teams) && hasUniqueIds(configs) && teamNames.every((name) => !validateTeamName(name));
 }
 
 /** Validates the whole file and replays every match. Throws a `BackupError` at the first defect. */
@@ -77,8 +90,7 @@ export async function readBackupFile(file: PickedFile, onProgress: ProgressListe
     (batch) => void matches.push(...batch.map(parseMatchRecord)),
     onProgress,
   );
-  if (!hasUniqueIds(envelope.teams) || !hasUniqueIds(matches.map(({ config }) => config))) {
-    throw new BackupError('CORRUPT');
-  }
-  return { teams: envelope.teams, matches };
+  const backup = { teams: envelope.teams, matches };
+  if (!hasValidIdsAndNames(backup)) throw new BackupError('CORRUPT');
+  return backup;
 }
