@@ -1,4 +1,4 @@
-import { getRemainingMs, stopClock, synchronizeClock, updateProgress } from './clock';
+import { getRemainingMs, hasPeriodExpired, stopClock, synchronizeClock, updateProgress } from './clock';
 import { editRaid, removeEvent } from './editLog';
 import { appendAction, type CommandContext } from './eventLog';
 import type { MatchAction, RaidAction } from './events';
@@ -31,7 +31,8 @@ function startClock(match: Match, epochMs: number): MatchResult {
 }
 
 function endTimeout(match: Match, epochMs: number): MatchResult {
-  if (match.progress.activeTimeout?.wasClockRunning) return startClock(match, epochMs);
+  const restartsClock = match.progress.activeTimeout?.wasClockRunning && !hasPeriodExpired(match);
+  if (restartsClock) return startClock(match, epochMs);
   return { ok: true, value: updateProgress(match, { activeTimeout: null }) };
 }
 

@@ -1,3 +1,4 @@
+import { updateProgress } from './clock';
 import { createStepEvents, getEventMetadata } from './eventLog';
 import type { ActionEvent, MatchEvent, RaidAction } from './events';
 import { normalizeRaid } from './raidRules';
@@ -59,12 +60,13 @@ function findSuspensionEndId({ steps }: Match, stepIndex: number): string | unde
   return nextSanctionStep?.event.type === 'SUSPENSION_END' ? nextSanctionStep.event.id : undefined;
 }
 
-/** Removing a yellow card also removes the return from its suspension. */
+/** A yellow card is removed with the return from its suspension, and a timeout with its countdown. */
 export function removeEvent(match: Match, eventId: string): MatchResult {
   const stepIndex = match.steps.findIndex(({ event }) => event.id === eventId && isEventRemovable(event));
   if (stepIndex === -1) return { ok: false, error: { code: 'EVENT_NOT_EDITABLE' } };
 
   const removedIds = [eventId, findSuspensionEndId(match, stepIndex)];
   const events = match.events.filter(({ id }) => !removedIds.includes(id));
-  return replaceEvents(match, events);
+  const isLastTimeout = stepIndex === match.steps.findLastIndex(({ event }) => event.type === 'TIMEOUT');
+  return replaceEvents(isLastTimeout ? updateProgress(match, { activeTimeout: null }) : match, events);
 }
