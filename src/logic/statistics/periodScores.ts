@@ -14,14 +14,15 @@ export function getHalfTimeScore({ steps }: Match): PerTeam<number> | null {
   return halfTimeStep ? getScore(halfTimeStep.before) : null;
 }
 
-/** Returns the points of each playing period. Points awarded in the break count toward the second half. */
+/**
+ * Returns the points of each playing period, which sum to the match score. Points awarded in the break count
+ * toward the second half; the break is listed itself only when the second half has not started.
+ */
 export function getPeriodScores({ steps, state }: Match): PeriodScore[] {
   const endedPeriodStates = steps
-    .filter(({ event }) => event.type === 'PERIOD_END')
+    .filter(({ event, before }) => event.type === 'PERIOD_END' && before.period !== 'BREAK')
     .map(({ before }) => before);
-  const periodStates = [...endedPeriodStates, state].filter(
-    ({ period }) => period !== 'BREAK' && period !== 'TIE_BREAK',
-  );
+  const periodStates = state.tieBreak ? endedPeriodStates : [...endedPeriodStates, state];
   return periodStates.map((periodState, index) => ({
     state: periodState,
     points: mapTeams(
