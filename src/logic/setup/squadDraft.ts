@@ -18,7 +18,7 @@ export interface PlayerErrors {
   jersey?: string;
 }
 
-export function parseJersey(text: string): number | null {
+function parseJersey(text: string): number | null {
   return parseInteger(text, { min: 0, max: MAX_JERSEY_NUMBER });
 }
 
