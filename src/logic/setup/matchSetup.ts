@@ -39,13 +39,17 @@ export function createBlankSetup(options: MatchOptions): MatchSetup {
   return { teamNames: { A: '', B: '' }, editedSquads: { A: null, B: null }, firstRaider: 'A', options };
 }
 
-/** Uses each team as it is saved now. A deleted team is rebuilt from the match. */
+/** Uses each team as it is saved now, found by id or else by name. A deleted team is rebuilt from the match. */
 export function createRematchSetup(
   config: MatchConfig,
   savedTeams: SavedTeam[],
   createId: () => string,
 ): MatchSetup {
-  const teams = mapTeams((team) => savedTeams.find(({ id }) => id === config[`team${team}Id`]));
+  const teams = mapTeams(
+    (team) =>
+      savedTeams.find(({ id }) => id === config[`team${team}Id`]) ??
+      findTeamByName(savedTeams, getTeamName(config, team)),
+  );
   const copySquad = (team: Team): PlayerDraft[] =>
     getSquad(config, team).map(({ savedPlayerId, label, jersey, starter }) => {
       const name = savedPlayerId === null || label === `#${jersey}` ? '' : label;
