@@ -6,6 +6,7 @@ import { MAX_NAME_LENGTH } from '../limits';
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 const JOINERS = /\u200C|\u200D/g;
 const CHARACTER_WITH_MARKS = /\P{M}\p{M}{0,3}|\p{M}/gu;
+const WORD = /[\p{L}\p{N}]\S*/gu;
 const MAX_SHORT_LABEL_LENGTH = 3;
 
 /** Returns the name as it is stored: composed, trimmed, with single spaces. */
@@ -46,7 +47,7 @@ export function getChipText({ label, jersey }: { label: string; jersey: number |
   if (jersey !== null) return String(jersey);
   if (label.length <= MAX_SHORT_LABEL_LENGTH) return label;
 
-  const words = label.split(' ');
+  const words = label.match(WORD) ?? [];
   const characters =
     words.length > 1 ? words.map((word) => splitCharacters(word)[0]) : splitCharacters(label);
   return characters.slice(0, 2).join('').toUpperCase();

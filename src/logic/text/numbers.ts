@@ -1,8 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '../match/constants';
 
-/** The digit zero of Arabic, Persian and the Indic scripts. The other nine digits follow each one. */
+/** The digit zero of Arabic, Persian, the Indic scripts, Thai and full-width text. Digits 1 to 9 follow each. */
 const ZERO_CODE_POINTS = [
-  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xff10,
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xff10,
 ];
 
 export function convertToAsciiDigits(text: string): string {

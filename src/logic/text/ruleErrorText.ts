@@ -51,6 +51,7 @@ const MATCH_ERROR_MESSAGES: Record<MatchErrorCode, string> = {
 /** Returns a user-facing phrase without final punctuation. */
 export function describeRuleError(config: MatchConfig, error: RuleError): string {
   if (!('playerId' in error)) return MATCH_ERROR_MESSAGES[error.code];
+  if (!config.players.some(({ id }) => id === error.playerId)) return MATCH_ERROR_MESSAGES.UNKNOWN_PLAYER;
   return `${formatPlayerName(config, error.playerId)} ${PLAYER_ERROR_PREDICATES[error.code]}`;
 }
 
