@@ -41,7 +41,7 @@ export function MatchSheetGate({ children }: PropsWithChildren): ReactNode {
   if (!isAboveScoreboard) return <Redirect href={getMatchHref(matchId, 'live')} />;
   if (!match || match.progress.ending) return <CloseScreen />;
   return (
-    <Column fill aria-hidden={!isFocused}>
+    <Column fill aria-modal={isFocused} aria-hidden={!isFocused}>
       <MatchContext value={match}>{children}</MatchContext>
       <Toast />
     </Column>

@@ -15,7 +15,7 @@ export function Dialog({ onClose, children }: PropsWithChildren<{ onClose: () =>
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView aria-modal>{children}</GestureHandlerRootView>
     </Modal>
   );
 }

@@ -12,14 +12,13 @@ interface OverlayProps extends PropsWithChildren {
   closesOnScrimPress?: boolean;
 }
 
-/** A scrim that holds screen-reader focus. Its children are inset at the top and at the sides. */
+/** The scrim behind a sheet. Its children are inset at the top and at the sides. */
 export function Overlay({ label, onClose, closesOnScrimPress = true, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
       role="dialog"
-      aria-modal
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={[styles.scrim, { paddingTop: top + 8, paddingLeft: left, paddingRight: right }]}
