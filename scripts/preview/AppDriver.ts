@@ -3,7 +3,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 
 import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from '@/logic/DoubleTapFilter';
 
-const LONG_PRESS_DURATION_MS = 650;
+const HOLD_DURATION_MS = 650;
 /** A sheet that is still sliding in moves its controls by up to this much. */
 const SHEET_MOTION_MARGIN = 30;
 
@@ -33,6 +33,10 @@ export class AppDriver {
       );
     }
     await locator.tap();
+    this.recordTap(x, y);
+  }
+
+  recordTap(x: number, y: number): void {
     this.previousTap = { x, y, epochMs: Date.now() };
     this.gestureCount += 1;
   }
@@ -45,28 +49,28 @@ export class AppDriver {
     for (const name of names) await this.tapControl('button', name);
   }
 
-  /** Touches the centre of `locator`, holds for `durationMs`, drags by `distanceX` and releases. */
-  private async dragLocator(locator: Locator, durationMs: number, distanceX: number): Promise<void> {
+  /** Drags by `distanceX` and holds before releasing, because Chromium drops the tap that follows a fling. */
+  private async dragLocator(locator: Locator, distanceX: number): Promise<void> {
     await locator.tap({ trial: true });
     const { x, y } = await this.getCenter(locator);
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-    await this.page.waitForTimeout(durationMs);
     for (let offset = 10; offset <= Math.abs(distanceX); offset += 10) {
       const touchPoints = [{ x: x + Math.sign(distanceX) * offset, y }];
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     }
+    await this.page.waitForTimeout(HOLD_DURATION_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
     this.gestureCount += 1;
   }
 
   longPressLocator(locator: Locator): Promise<void> {
-    return this.dragLocator(locator, LONG_PRESS_DURATION_MS, 0);
+    return this.dragLocator(locator, 0);
   }
 
   swipeLocatorLeft(locator: Locator): Promise<void> {
-    return this.dragLocator(locator, 0, -140);
+    return this.dragLocator(locator, -140);
   }
 
   fillField(label: string, text: string): Promise<void> {
@@ -111,7 +115,7 @@ export class AppDriver {
     return this.page.getByLabel(new RegExp(`^${escapeRegExp(teamName)} score \\d+$`));
   }
 
-  private async getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  async getCenter(locator: Locator): Promise<{ x: number; y: number }> {
     return locator.evaluate((element) => {
       element.scrollIntoView({ block: 'nearest' });
       const { x, y, width, height } = element.getBoundingClientRect();

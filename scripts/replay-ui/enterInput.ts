@@ -1,5 +1,5 @@
-import escapeRegExp from 'lodash/escapeRegExp';
 import capitalize from 'lodash/capitalize';
+import escapeRegExp from 'lodash/escapeRegExp';
 
 import type { AppDriver } from '../preview/AppDriver';
 import type { RecordedInput, RecordedMatch, RecordedRaid } from '../replay/recordedMatch';

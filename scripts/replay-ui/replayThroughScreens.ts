@@ -4,9 +4,9 @@ import * as v from 'valibot';
 
 import { TEAMS, type PerTeam } from '@/logic/match/team';
 
+import { enterInput } from './enterInput';
 import type { AppDriver } from '../preview/AppDriver';
 import type { RecordedMatch } from '../replay/recordedMatch';
-import { enterInput } from './enterInput';
 
 const RELOAD_RAID_NUMBER = 15;
 const ScorePairSchema = v.tuple([v.number(), v.number()]);

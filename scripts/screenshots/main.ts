@@ -4,14 +4,14 @@ import type { Browser, Page } from '@playwright/test';
 
 import { createStoredValues } from '../../dev/sample/sampleData';
 import { BUILD_DIRECTORY } from '../paths';
-import { AppDriver } from '../preview/AppDriver';
-import { launchChromium, PHONE_CONTEXT_OPTIONS } from '../preview/chromium';
-import { seedStorage } from '../preview/seedStorage';
-import { startPreview } from '../preview/startPreview';
 import { LIVE_SCENES } from './liveScenes';
 import { REVIEW_SCENES } from './reviewScenes';
 import type { Scene } from './scene';
 import { SCENE_EPOCH_MS } from './sceneData';
+import { AppDriver } from '../preview/AppDriver';
+import { launchChromium, PHONE_CONTEXT_OPTIONS } from '../preview/chromium';
+import { seedStorage } from '../preview/seedStorage';
+import { startPreview } from '../preview/startPreview';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const COLOR_SCHEMES = ['dark', 'light'] as const;
