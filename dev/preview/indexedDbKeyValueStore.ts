@@ -1,6 +1,5 @@
-import { del, get, keys, set } from 'idb-keyval';
-
 import type { KeyValueStore } from '@/services/types';
+import { del, get, keys, set } from 'idb-keyval';
 
 /** For data past the 5 MB of localStorage, which backs AsyncStorage in a browser. */
 export const indexedDbKeyValueStore: KeyValueStore = {

@@ -1,5 +1,3 @@
-import seedrandom from 'seedrandom';
-
 import { getMatchClockMs, getRemainingMs } from '@/logic/match/clock';
 import { executeCommand, type MatchCommand } from '@/logic/match/commands';
 import { SECOND_MS } from '@/logic/match/constants';
@@ -11,6 +9,7 @@ import type { Match } from '@/logic/match/types';
 import { DEFAULT_MATCH_OPTIONS, type MatchOptions } from '@/logic/setup/matchOptions';
 import { createBlankSetup, resolveMatchSetup } from '@/logic/setup/matchSetup';
 import type { SavedTeam } from '@/logic/teams/savedTeam';
+import seedrandom from 'seedrandom';
 
 import { generateRaid } from './generateRaid';
 

@@ -1,11 +1,10 @@
-import range from 'lodash/range';
-
 import { MINUTE_MS } from '@/logic/match/constants';
 import type { Match } from '@/logic/match/types';
 import type { SavedTeam } from '@/logic/teams/savedTeam';
 import type { KeyValueStore } from '@/services/types';
 import { MatchRepository } from '@/storage/MatchRepository';
 import { writeTeam } from '@/storage/teamRecords';
+import range from 'lodash/range';
 
 import { createMemoryKeyValueStore } from '../memoryKeyValueStore';
 import { MatchSimulator, type SimulationSetup } from './MatchSimulator';

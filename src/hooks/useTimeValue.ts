@@ -1,10 +1,10 @@
-import noop from 'lodash/noop';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { SECOND_MS } from '@/logic/match/constants';
 import { getDisplayedSeconds } from '@/logic/text/format';
 import { useServices } from '@/store/ServicesContext';
+import { subscribeToNothing } from '@/store/subscribeToNothing';
 
 const TICK_INTERVAL_MS = 200;
 
@@ -15,10 +15,6 @@ function subscribeToTicks(onTick: () => void): () => void {
     clearInterval(timer);
     subscription.remove();
   };
-}
-
-function subscribeToNothing(): () => void {
-  return noop;
 }
 
 /** Derives a primitive from the current time, and re-renders only when that primitive changes. */

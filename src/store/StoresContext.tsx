@@ -14,6 +14,7 @@ import type { MatchCatalog } from './MatchStore';
 import { useServices } from './ServicesContext';
 import type { SettingsSnapshot } from './SettingsStore';
 import { createStores, loadStores, type Stores } from './stores';
+import { subscribeToNothing } from './subscribeToNothing';
 import type { TeamCatalog } from './TeamStore';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -34,10 +35,16 @@ function useSnapshot<Snapshot extends object>(observable: Observable<Snapshot>):
   return useSyncExternalStore(observable.subscribe, observable.getSnapshot);
 }
 
-/** Subscribes to one field, so that a logged raid does not re-render the lists behind Live Scoreboard. */
-export function useMatchCatalog<Field extends keyof MatchCatalog>(field: Field): MatchCatalog[Field] {
+/** Subscribes to one field. While `isSubscribed` is false, a change does not cause a render. */
+export function useMatchCatalog<Field extends keyof MatchCatalog>(
+  field: Field,
+  isSubscribed: boolean = true,
+): MatchCatalog[Field] {
   const { matchStore } = useStores();
-  return useSyncExternalStore(matchStore.subscribe, () => matchStore.getSnapshot()[field]);
+  return useSyncExternalStore(
+    isSubscribed ? matchStore.subscribe : subscribeToNothing,
+    () => matchStore.getSnapshot()[field],
+  );
 }
 
 export function useTeamCatalog(): TeamCatalog {

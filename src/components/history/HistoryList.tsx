@@ -2,9 +2,10 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useStartOfDay } from '@/hooks/useStartOfDay';
+import { useVisibleMatchCatalog } from '@/hooks/useVisibleMatchCatalog';
 import type { MatchOverview } from '@/logic/match/overview';
 import { formatMonth } from '@/logic/text/dates';
-import { useMatchCatalog, useStores } from '@/store/StoresContext';
+import { useStores } from '@/store/StoresContext';
 
 import { createMatchItems, searchHistory, type HistoryItem } from './historyItems';
 import { SwipeableMatchCard } from './SwipeableMatchCard';
@@ -19,10 +20,9 @@ import { SectionLabel } from '../ui/Text';
 
 export function HistoryList(): ReactNode {
   const { matchStore } = useStores();
-  const overviews = useMatchCatalog('overviews');
-  const unreadableMatches = useMatchCatalog('unreadableMatches');
+  const overviews = useVisibleMatchCatalog('overviews');
+  const unreadableMatches = useVisibleMatchCatalog('unreadableMatches');
   const todayEpochMs = useStartOfDay();
-  const [query, setQuery] = useState('');
   const [overviewToDelete, setOverviewToDelete] = useState<MatchOverview | null>(null);
   const matchItems = useMemo(() => createMatchItems(overviews), [overviews]);
 
@@ -35,7 +35,6 @@ export function HistoryList(): ReactNode {
     closeDialog();
   }
 
-  // The keys stop FlashList from recycling an open swipe or confirmation onto another match.
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     switch (item.type) {
       case 'MONTH':
@@ -52,7 +51,6 @@ export function HistoryList(): ReactNode {
       case 'MATCH':
         return (
           <SwipeableMatchCard
-            key={item.key}
             overview={item.overview}
             todayEpochMs={todayEpochMs}
             onDelete={setOverviewToDelete}
@@ -77,9 +75,7 @@ export function HistoryList(): ReactNode {
   return (
     <>
       <SearchableList
-        query={query}
-        onQueryChange={setQuery}
-        items={searchHistory(matchItems, unreadableMatches, query)}
+        searchItems={(query) => searchHistory(matchItems, unreadableMatches, query)}
         renderItem={renderItem}
       />
       {overviewToDelete && (

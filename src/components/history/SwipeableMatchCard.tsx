@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -25,6 +25,11 @@ export function SwipeableMatchCard({ overview, todayEpochMs, onDelete }: Swipeab
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiped = useRef(false);
+
+  // FlashList recycles this row onto other matches. Closing it is far cheaper than remounting it by key.
+  useLayoutEffect(() => {
+    if (isSwiped.current) swipeable.current?.close();
+  }, [overview.id]);
 
   function requestDeletion(): void {
     swipeable.current?.close();

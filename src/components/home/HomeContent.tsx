@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useStartOfDay } from '@/hooks/useStartOfDay';
+import { useVisibleMatchCatalog } from '@/hooks/useVisibleMatchCatalog';
 import { formatCount } from '@/logic/text/format';
-import { useMatchCatalog } from '@/store/StoresContext';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
 import { FirstLaunch } from './FirstLaunch';
@@ -26,7 +26,7 @@ function openHistory(): void {
 
 function RecentMatches(): ReactNode {
   const todayEpochMs = useStartOfDay();
-  const overviews = useMatchCatalog('overviews')
+  const overviews = useVisibleMatchCatalog('overviews')
     .filter(({ status }) => status === 'FINISHED')
     .slice(0, RECENT_MATCH_COUNT);
   return (
@@ -52,10 +52,12 @@ function RecentMatches(): ReactNode {
 }
 
 export function HomeContent(): ReactNode {
-  const endedCount = useMatchCatalog('overviews').length;
-  const unreadableCount = useMatchCatalog('unreadableMatches').length;
-  const isIndexNewerFormat = useMatchCatalog('isIndexNewerFormat');
-  const unfinishedMatches = useMatchCatalog('loadedMatches').filter(({ progress }) => !progress.ending);
+  const endedCount = useVisibleMatchCatalog('overviews').length;
+  const unreadableCount = useVisibleMatchCatalog('unreadableMatches').length;
+  const isIndexNewerFormat = useVisibleMatchCatalog('isIndexNewerFormat');
+  const unfinishedMatches = useVisibleMatchCatalog('loadedMatches').filter(
+    ({ progress }) => !progress.ending,
+  );
   return (
     <ScrollContent gap={12}>
       {isIndexNewerFormat && (

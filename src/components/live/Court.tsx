@@ -11,22 +11,15 @@ import { formatNamedScore } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-import { CourtPlayer } from './CourtPlayer';
+import { CourtHalf } from './CourtHalf';
 import { LonaBanner } from './LonaBanner';
 import { CourtMarkings } from '../match/CourtMarkings';
 import { Divider } from '../ui/Card';
-import { Column, Row } from '../ui/Flex';
+import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-/** The start and end index in `lineup` of each row of players. */
-const FORMATION_ROWS = [
-  [0, 2],
-  [2, 5],
-  [5, 7],
-] as const;
 
 function SquadsButton(): ReactNode {
   const { config, state } = useMatch();
@@ -61,26 +54,15 @@ function SquadsButton(): ReactNode {
 }
 
 export function Court(): ReactNode {
-  const { state } = useMatch();
   const teams = useDisplayOrder();
   const { contentWidth } = useLayoutSize();
-  const [courtHeight, setCourtHeight] = useState(FORMATION_ROWS.length * MIN_TOUCH_SIZE);
-  const cellWidth = (contentWidth / 2 - 14) / 3;
-  const cellHeight = Math.min(cellWidth * 1.25, (courtHeight - 8) / FORMATION_ROWS.length);
+  const [courtHeight, setCourtHeight] = useState(contentWidth / 2);
   return (
     <Panel fill padded={false}>
       <Row fill onLayout={({ nativeEvent }) => setCourtHeight(nativeEvent.layout.height)}>
         <CourtMarkings teams={teams} />
         {teams.map((team) => (
-          <Column key={team} fill align="center">
-            {FORMATION_ROWS.map(([startIndex, endIndex]) => (
-              <Row key={startIndex}>
-                {state.sides[team].lineup.slice(startIndex, endIndex).map((playerId) => (
-                  <CourtPlayer key={playerId} playerId={playerId} width={cellWidth} height={cellHeight} />
-                ))}
-              </Row>
-            ))}
-          </Column>
+          <CourtHalf key={team} team={team} width={contentWidth / 2} height={courtHeight} />
         ))}
         <LonaBanner />
       </Row>

@@ -24,7 +24,7 @@ export function DataSection(): ReactNode {
   const fileRowProps = {
     showChevron: true,
     disabledReason,
-    disabled: running !== null || disabledReason !== undefined,
+    disabled: running !== null,
   };
 
   function renderProgress(task: DataTask): ReactNode {

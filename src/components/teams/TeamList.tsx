@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { useVisibleMatchCatalog } from '@/hooks/useVisibleMatchCatalog';
 import { searchTeams, type SavedTeam } from '@/logic/teams/savedTeam';
 import {
   calculateTeamRecord,
@@ -13,7 +14,7 @@ import {
 } from '@/logic/teams/teamRecord';
 import { getSearchKey } from '@/logic/text/names';
 import type { UnreadableRecord } from '@/storage/storedValue';
-import { useMatchCatalog, useStores, useTeamCatalog } from '@/store/StoresContext';
+import { useStores, useTeamCatalog } from '@/store/StoresContext';
 
 import { NewMatchButton } from '../home/NewMatchButton';
 import { PlayerChip } from '../match/PlayerChip';
@@ -52,8 +53,7 @@ function TeamCard({ team, results }: { team: SavedTeam; results: TeamResult[] })
 export function TeamList(): ReactNode {
   const { teamStore } = useStores();
   const { teams, unreadableTeams } = useTeamCatalog();
-  const overviews = useMatchCatalog('overviews');
-  const [query, setQuery] = useState('');
+  const overviews = useVisibleMatchCatalog('overviews');
   const resultsByTeamId = useMemo(() => groupResultsByTeamId(overviews), [overviews]);
   const sortedTeams = useMemo(() => sortBy(teams, ({ name }) => getSearchKey(name)), [teams]);
 
@@ -84,9 +84,9 @@ export function TeamList(): ReactNode {
     );
   }
 
-  const items: TeamItem[] = [
+  const searchItems = (query: string): TeamItem[] => [
     ...unreadableTeams.map((record) => ({ type: 'UNREADABLE' as const, key: record.id, record })),
     ...searchTeams(sortedTeams, query).map((team) => ({ type: 'TEAM' as const, key: team.id, team })),
   ];
-  return <SearchableList query={query} onQueryChange={setQuery} items={items} renderItem={renderItem} />;
+  return <SearchableList searchItems={searchItems} renderItem={renderItem} />;
 }

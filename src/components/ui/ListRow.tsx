@@ -26,18 +26,19 @@ export function ListRow({
   destructive = false,
   showChevron = false,
   disabledReason,
-  disabled = disabledReason !== undefined,
+  disabled = false,
   children,
   ...props
 }: ListRowProps): ReactNode {
+  const isDisabled = disabled || disabledReason !== undefined;
   const description = disabledReason ?? caption;
   const enabledColor = destructive ? 'danger' : undefined;
-  const color = disabled ? 'textSecondary' : enabledColor;
+  const color = isDisabled ? 'textSecondary' : enabledColor;
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={description}
-      disabled={disabled}
+      disabled={isDisabled}
       style={styles.row}
       {...props}
     >
@@ -47,7 +48,7 @@ export function ListRow({
         {description ? <Caption>{description}</Caption> : null}
       </Column>
       {children}
-      {showChevron && !disabled && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+      {showChevron && !isDisabled && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
     </Touchable>
   );
 }

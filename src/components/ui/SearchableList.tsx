@@ -1,6 +1,6 @@
-import type { ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN } from '@/theme/layout';
@@ -10,10 +10,7 @@ import { List } from './List';
 import { SearchField } from './SearchField';
 
 interface SearchableListProps<Item> {
-  query: string;
-  onQueryChange: (query: string) => void;
-  /** The items that match `query`. */
-  items: Item[];
+  searchItems: (query: string) => Item[];
   renderItem: ListRenderItem<Item>;
 }
 
@@ -32,18 +29,27 @@ function NoResults(): ReactNode {
 }
 
 export function SearchableList<Item extends { type: string; key: string }>({
-  query,
-  onQueryChange,
-  items,
+  searchItems,
   renderItem,
 }: SearchableListProps<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  const [query, setQuery] = useState('');
+  // The typed character is painted before the rows are.
+  const deferredQuery = useDeferredValue(query);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    list.current?.scrollToTop({ animated: false });
+  }
+
   return (
     <>
       <View style={styles.search}>
-        <SearchField query={query} onChange={onQueryChange} />
+        <SearchField query={query} onChange={changeQuery} />
       </View>
       <List
-        data={items}
+        ref={list}
+        data={searchItems(deferredQuery)}
         renderItem={renderItem}
         ItemSeparatorComponent={ItemSeparator}
         ListEmptyComponent={NoResults}

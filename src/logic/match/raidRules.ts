@@ -17,7 +17,7 @@ export function isBonusAvailable(state: MatchState): boolean {
   return getDefenderCount(state) >= BONUS_MIN_DEFENDER_COUNT;
 }
 
-export function isSuperTackleAvailable(rules: LeagueRules, state: MatchState): boolean {
+function isSuperTackleAvailable(rules: LeagueRules, state: MatchState): boolean {
   return rules.superTackleEnabled && getDefenderCount(state) <= SUPER_TACKLE_MAX_DEFENDER_COUNT;
 }
 

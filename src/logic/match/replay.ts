@@ -9,7 +9,7 @@ import { validateAction } from './validateAction';
 
 export type MatchResult = Result<Match, RuleError>;
 
-export const INITIAL_PROGRESS: MatchProgress = {
+const INITIAL_PROGRESS: MatchProgress = {
   periodStartEpochMs: null,
   elapsedInPeriodMs: 0,
   activeTimeout: null,

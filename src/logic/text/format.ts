@@ -18,7 +18,9 @@ export function formatScore(score: PerTeam<number>, firstTeam: Team = 'A'): stri
 }
 
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  // Not `toLocaleString`, which loads locale data on first use and delays the screen that calls it.
+  const digits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${digits} ${count === 1 ? singular : plural}`;
 }
 
 export function formatList(items: readonly string[]): string {
