@@ -16,7 +16,7 @@ import {
 import { formatCount } from '@/logic/text/format';
 import { useServices } from '@/store/ServicesContext';
 
-import { PasteDialog, RejectedLinesNotice } from './PasteDialog';
+import { PasteForm, RejectedLinesNotice } from './PasteForm';
 import { PlayerFieldHeadings, PlayerFields } from './PlayerFields';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
@@ -28,13 +28,21 @@ interface SquadEditorProps {
   /** Followed by the row number in the placeholder of a blank name. */
   autoNamePrefix: string;
   onChange: (squad: PlayerDraft[]) => void;
+  /** The screen hides its own submit button while the paste form is open. */
+  isPasting: boolean;
+  onPastingChange: (isPasting: boolean) => void;
 }
 
-export function SquadEditor({ squad, autoNamePrefix, onChange }: SquadEditorProps): ReactNode {
+export function SquadEditor({
+  squad,
+  autoNamePrefix,
+  onChange,
+  isPasting,
+  onPastingChange,
+}: SquadEditorProps): ReactNode {
   const { createId } = useServices();
   const nameInputs = useRef<(TextInput | null)[]>([]);
   const [initialSquad] = useState(squad);
-  const [isPasting, setIsPasting] = useState(false);
   const [lastPaste, setLastPaste] = useState<(PastedSquad & { previousSquad: PlayerDraft[] }) | null>(null);
   const starterCount = countStarters(squad);
   const isFull = squad.length >= MAX_SQUAD_SIZE;
@@ -42,7 +50,7 @@ export function SquadEditor({ squad, autoNamePrefix, onChange }: SquadEditorProp
   function applyPaste(pastedSquad: PastedSquad): void {
     onChange(createPastedSquad(pastedSquad.players, uniqBy([...squad, ...initialSquad], 'id'), createId));
     setLastPaste({ ...pastedSquad, previousSquad: squad });
-    setIsPasting(false);
+    onPastingChange(false);
   }
 
   function undoPaste(previousSquad: PlayerDraft[]): void {
@@ -50,6 +58,7 @@ export function SquadEditor({ squad, autoNamePrefix, onChange }: SquadEditorProp
     setLastPaste(null);
   }
 
+  if (isPasting) return <PasteForm onPaste={applyPaste} onClose={() => onPastingChange(false)} />;
   return (
     <Column gap={8}>
       <Row gap={8}>
@@ -61,7 +70,7 @@ export function SquadEditor({ squad, autoNamePrefix, onChange }: SquadEditorProp
           icon={ClipboardPaste}
           variant="secondary"
           size="small"
-          onPress={() => setIsPasting(true)}
+          onPress={() => onPastingChange(true)}
         />
       </Row>
       {lastPaste && (
@@ -106,7 +115,6 @@ export function SquadEditor({ squad, autoNamePrefix, onChange }: SquadEditorProp
         repeatable
         onPress={() => onChange(appendPlayer(squad, createId()))}
       />
-      {isPasting && <PasteDialog onPaste={applyPaste} onClose={() => setIsPasting(false)} />}
     </Column>
   );
 }

@@ -21,14 +21,25 @@ interface SquadScreenProps {
 export function SquadScreen({ title, team, squad, onChange, onDone }: SquadScreenProps): ReactNode {
   const { createId } = useServices();
   const [defaultSquad] = useState(() => padSquad([], createId));
+  const [isPasting, setIsPasting] = useState(false);
   const visibleSquad = squad.length > 0 ? squad : defaultSquad;
   return (
     <Screen
       title={title}
-      footer={<SubmitButton label="Done" disabledReason={validateSquad(visibleSquad)} onPress={onDone} />}
+      footer={
+        !isPasting && (
+          <SubmitButton label="Done" disabledReason={validateSquad(visibleSquad)} onPress={onDone} />
+        )
+      }
     >
       <ScrollContent>
-        <SquadEditor squad={visibleSquad} autoNamePrefix={team} onChange={onChange} />
+        <SquadEditor
+          isPasting={isPasting}
+          onPastingChange={setIsPasting}
+          squad={visibleSquad}
+          autoNamePrefix={team}
+          onChange={onChange}
+        />
       </ScrollContent>
     </Screen>
   );

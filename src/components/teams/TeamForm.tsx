@@ -33,6 +33,7 @@ export function TeamForm({ team }: { team?: SavedTeam }): ReactNode {
   const [squad, setSquad] = useState(initialSquad);
   const [typedName, setTypedName] = useState<string | null>(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isPasting, setIsPasting] = useState(false);
   const leaveGuard = useLeaveGuard(typedName !== null || squad !== initialSquad);
   const name = typedName ?? team?.name ?? '';
   const nameError = validateUniqueTeamName(
@@ -69,11 +70,13 @@ export function TeamForm({ team }: { team?: SavedTeam }): ReactNode {
         )
       }
       footer={
-        <SubmitButton
-          label="Save team"
-          disabledReason={disabledReason}
-          onPress={() => leaveGuard.submitForm(saveTeam)}
-        />
+        !isPasting && (
+          <SubmitButton
+            label="Save team"
+            disabledReason={disabledReason}
+            onPress={() => leaveGuard.submitForm(saveTeam)}
+          />
+        )
       }
     >
       <ScrollContent>
@@ -89,7 +92,13 @@ export function TeamForm({ team }: { team?: SavedTeam }): ReactNode {
           />
           {typedName !== null && <FieldError message={nameError} />}
         </Section>
-        <SquadEditor squad={squad} autoNamePrefix="Player " onChange={setSquad} />
+        <SquadEditor
+          isPasting={isPasting}
+          onPastingChange={setIsPasting}
+          squad={squad}
+          autoNamePrefix="Player "
+          onChange={setSquad}
+        />
       </ScrollContent>
       <DiscardDialog leaveGuard={leaveGuard} />
       {isConfirmingDeletion && (
