@@ -1,10 +1,19 @@
 import { createMatchScene, createTapSequence, type Scene } from './scene';
+import type { AppDriver } from '../preview/AppDriver';
 import { SCENE_MATCHES } from './sceneData';
 
 const { secondHalf, lastDefender, cards, longNamesLive, otherScriptsLive } = SCENE_MATCHES;
 
+/** Taps a button of the portrait scoreboard, which landscape has in its menu. */
+async function tapScoreboardButton(driver: AppDriver, name: string | RegExp): Promise<void> {
+  await driver.getControl('button', 'Undo').waitFor();
+  if (!(await driver.getControl('button', name).isVisible())) await driver.tapButtons('Match menu');
+  await driver.tapButtons(name);
+}
+
 const successfulRaidScene = createMatchScene(secondHalf, async (driver) => {
-  await driver.tapButtons('Start', /^Arjun/);
+  await driver.tapButtons('Start', /^Raid/);
+  await driver.tapControl('radio', /Arjun/);
   await driver.tapControl('checkbox', /Ajay/);
   await driver.tapControl('checkbox', /Selva/);
   await driver.tapControl('switch', 'Bonus');
@@ -21,7 +30,8 @@ export const LIVE_SCENES: Record<string, Scene> = {
   'live-do-or-die': createMatchScene(SCENE_MATCHES.doOrDie),
   'live-lona': {
     ...createMatchScene(lastDefender, async (driver) => {
-      await driver.tapButtons(/^Arjun/);
+      await driver.tapButtons(/^Raid/);
+      await driver.tapControl('radio', /Arjun/);
       await driver.tapControl('checkbox', /Rohit/);
       await driver.tapButtons(/^Confirm/);
     }),
@@ -51,13 +61,12 @@ export const LIVE_SCENES: Record<string, Scene> = {
   }),
   'raid-other-scripts': createMatchScene(otherScriptsLive, createTapSequence(/^Raid/)),
   'sheet-timeout': {
-    ...createMatchScene(secondHalf, createTapSequence(/^Timeout for Tigers/)),
+    ...createMatchScene(secondHalf, (driver) => tapScoreboardButton(driver, /^Timeout for Tigers/)),
     landscape: true,
   },
   'sheet-squads': {
     ...createMatchScene(secondHalf, async (driver) => {
-      const hasSquadsButton = await driver.getControl('button', 'Squads').isVisible();
-      await driver.tapButtons(...(hasSquadsButton ? ['Squads'] : ['Match menu', 'Squads']));
+      await tapScoreboardButton(driver, 'Squads');
       await driver.tapControl('checkbox', /Pranav/);
       await driver.tapControl('checkbox', /Dev/);
     }),

@@ -33,6 +33,16 @@ interface Capture {
   colorScheme: 'dark' | 'light';
 }
 
+/** Reserves room for a status bar and a home bar, or for a notch at each side of a phone in landscape. */
+async function emulateSafeArea(page: Page, { width, height }: Capture['viewport']): Promise<void> {
+  const hasNotch = Math.min(width, height) === VIEWPORTS.phone.width;
+  const notchInsets = width > height ? { left: 47, right: 47, bottom: 21 } : { top: 47, bottom: 34 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: hasNotch ? notchInsets : { top: 24, bottom: 16 },
+  });
+}
+
 /** Scales all body text alike. A phone scales less where the app sets a lower limit. */
 async function scaleText(page: Page, fontScale: number): Promise<void> {
   await page.locator('[dir="auto"]').evaluateAll((elements: HTMLElement[], scale) => {
@@ -55,6 +65,7 @@ async function captureScene(
     colorScheme,
     deviceScaleFactor: 1.5,
   });
+  await emulateSafeArea(page, viewport);
   const values = await createStoredValues(scene.data ?? { teams: [], matches: [] });
   await seedStorage(page, new Map([...values, ...Object.entries(scene.storedValues ?? {})]));
   if (scene.initScript) await page.addInitScript(scene.initScript);
@@ -63,7 +74,9 @@ async function captureScene(
   await page.getByRole('heading').first().waitFor();
   await scene.prepare?.(new AppDriver(page));
   if (scene.keyboard)
-    await page.addStyleTag({ content: `#root { height: calc(100% - ${KEYBOARD_HEIGHT}px) }` });
+    await page.addStyleTag({
+      content: `#root { height: calc(100% - ${KEYBOARD_HEIGHT}px); overflow: hidden }`,
+    });
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   if (scene.fontScale) await scaleText(page, scene.fontScale);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });

@@ -15,10 +15,23 @@ import { Divider } from '../ui/Card';
 import { Column } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
 
+/** The height of everything but the score digits and the court. */
+const FIXED_CONTENT_HEIGHT = 440;
+const SCORE_HEIGHT_SHARE = 0.35;
+/** Gives 96 points on a phone that is 390 wide. */
+const SCORE_WIDTH_SHARE = 0.268;
+const MIN_SCORE_FONT_SIZE = 36;
+
 /** The portrait layout. It never scrolls: the score shrinks with the screen and the court takes what is left. */
 export function ScorerDisplay(): ReactNode {
   const { safeHeight, contentWidth, isShort } = useLayoutSize();
-  const scoreFontSize = Math.round(clamp((safeHeight - 480) * 0.34, 36, contentWidth * 0.268));
+  const scoreFontSize = Math.round(
+    clamp(
+      (safeHeight - FIXED_CONTENT_HEIGHT) * SCORE_HEIGHT_SHARE,
+      MIN_SCORE_FONT_SIZE,
+      contentWidth * SCORE_WIDTH_SHARE,
+    ),
+  );
   return (
     <Column fill style={[CONTENT_COLUMN, !isShort && { paddingTop: 6, gap: 6 }]}>
       <LiveHeader />

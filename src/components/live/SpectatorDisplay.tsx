@@ -33,12 +33,16 @@ import { MaxFontScaleContext, Text } from '../ui/Text';
 const REFERENCE_SIZE = { width: 844, height: 390 };
 const MAX_LARGE_NAME_LENGTH = 12;
 
-function TeamColumn({ team, scale }: { team: Team; scale: number }): ReactNode {
+interface ColumnProps {
+  scale: number;
+  hasLongName: boolean;
+}
+
+function TeamColumn({ team, scale, hasLongName }: ColumnProps & { team: Team }): ReactNode {
   const { config, state } = useMatch();
   const { palette } = useTheme();
   const side = state.sides[team];
   const activeCount = getActivePlayerIds(side).length;
-  const hasLongName = getLongestNameLength(config) > MAX_LARGE_NAME_LENGTH;
   return (
     <Column fill align="center" justify="center" style={styles.teamColumn}>
       <Column justify="flex-end" style={{ height: 60 * scale }}>
@@ -79,15 +83,14 @@ function TeamColumn({ team, scale }: { team: Team; scale: number }): ReactNode {
   );
 }
 
-function ClockColumn({ scale }: { scale: number }): ReactNode {
+function ClockColumn({ scale, hasLongName }: ColumnProps): ReactNode {
   const match = useMatch();
   const clockControl = useClockControl();
   const { dispatchCommand } = useMatchCommands();
   const { config, state } = match;
   const stoppedText = describeStoppedClock(match);
-  const raidText = isDoOrDieRaid(config, state)
-    ? 'Do-or-die raid'
-    : `${formatTeamName(config, state.raidingTeam)} raiding`;
+  const raidingText = hasLongName ? 'Raiding' : `${formatTeamName(config, state.raidingTeam)} raiding`;
+  const raidText = isDoOrDieRaid(config, state) ? 'Do-or-die raid' : raidingText;
   return (
     <Column style={{ width: Math.max(204, 220 * scale) }}>
       <Column fill gap={4} align="center" justify="center">
@@ -126,15 +129,16 @@ function ClockColumn({ scale }: { scale: number }): ReactNode {
 export function SpectatorDisplay(): ReactNode {
   const { safeWidth, safeHeight } = useLayoutSize();
   const [leftTeam, rightTeam] = useDisplayOrder();
+  const hasLongName = getLongestNameLength(useMatch().config) > MAX_LARGE_NAME_LENGTH;
   const scale = Math.min(safeWidth / REFERENCE_SIZE.width, safeHeight / REFERENCE_SIZE.height);
   return (
     <MaxFontScaleContext value={1}>
       <Column fill style={styles.display}>
         <LiveHeader />
         <Row fill align="stretch">
-          <TeamColumn key={leftTeam} team={leftTeam} scale={scale} />
-          <ClockColumn scale={scale} />
-          <TeamColumn key={rightTeam} team={rightTeam} scale={scale} />
+          <TeamColumn key={leftTeam} team={leftTeam} scale={scale} hasLongName={hasLongName} />
+          <ClockColumn scale={scale} hasLongName={hasLongName} />
+          <TeamColumn key={rightTeam} team={rightTeam} scale={scale} hasLongName={hasLongName} />
         </Row>
         <LonaBanner />
       </Column>

@@ -54,7 +54,7 @@ export function PlayerChip({
       </Text>
       {sanction && (
         <View style={styles.card}>
-          <PenaltyCard color={sanction.type === 'SENT_OFF' ? 'RED' : 'YELLOW'} height={16} />
+          <PenaltyCard color={sanction.type === 'SENT_OFF' ? 'RED' : 'YELLOW'} height={size * 0.38} />
         </View>
       )}
     </View>
@@ -64,5 +64,5 @@ export function PlayerChip({
 const styles = StyleSheet.create({
   chip: { alignItems: 'center', justifyContent: 'center' },
   selected: { outlineWidth: 1, outlineOffset: 1.5, outlineStyle: 'solid' },
-  card: { position: 'absolute', top: -3, right: -1 },
+  card: { position: 'absolute', top: -4, right: -3 },
 });

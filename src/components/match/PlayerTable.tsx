@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Team } from '@/logic/match/team';
@@ -8,7 +8,7 @@ import { describePlayer } from '@/logic/text/playerStatus';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography';
 
 import { PlayerChip } from './PlayerChip';
-import { Column } from '../ui/Flex';
+import { Row } from '../ui/Flex';
 import { Caption, MaxFontScaleContext, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -24,27 +24,37 @@ interface TableProps<Entry> {
   columns: TableColumn<Entry>[];
 }
 
+/** The cells move to a second line when the name needs the width. */
+function NameAndCells({ name, children }: PropsWithChildren<{ name: ReactNode }>): ReactNode {
+  return (
+    <Row fill justify="flex-end" style={styles.wrappingRow}>
+      <View style={styles.name}>{name}</View>
+      <MaxFontScaleContext value={MAX_FIXED_LAYOUT_FONT_SCALE}>
+        <Row>{children}</Row>
+      </MaxFontScaleContext>
+    </Row>
+  );
+}
+
 export function PlayerTableHeader<Entry>({
   title,
   team,
   columns,
 }: TableProps<Entry> & { title: string }): ReactNode {
+  const name = (
+    <Text role="heading" variant="strong" color={`team${team}Text`}>
+      {title}
+    </Text>
+  );
   return (
     <View style={styles.row}>
-      <Text
-        role="heading"
-        variant="strong"
-        color={`team${team}Text`}
-        maxFontSizeMultiplier={MAX_FIXED_LAYOUT_FONT_SCALE}
-        fill
-      >
-        {title}
-      </Text>
-      {columns.map(({ label, width }) => (
-        <Caption key={label} aria-hidden align="right" allowFontScaling={false} style={{ width }}>
-          {label}
-        </Caption>
-      ))}
+      <NameAndCells name={name}>
+        {columns.map(({ label, width }) => (
+          <Caption key={label} aria-hidden align="right" allowFontScaling={false} style={{ width }}>
+            {label}
+          </Caption>
+        ))}
+      </NameAndCells>
     </View>
   );
 }
@@ -69,40 +79,43 @@ export function PlayerTableRow<Entry>({
     'aria-label': compact([describePlayer(player), ...figures, note]).join(', '),
     style: styles.row,
   };
-  const cells = (
-    <MaxFontScaleContext value={MAX_FIXED_LAYOUT_FONT_SCALE}>
+  const name = (
+    <>
+      <Text variant="small">{player.label}</Text>
+      {note ? <Caption color={`team${team}Text`}>{note}</Caption> : null}
+    </>
+  );
+  const content = (
+    <>
       <PlayerChip player={player} team={team} size={32} />
-      <Column fill style={styles.name}>
-        <Text variant="small" numberOfLines={3}>
-          {player.label}
-        </Text>
-        {note ? <Caption color={`team${team}Text`}>{note}</Caption> : null}
-      </Column>
-      {columns.map((column) => (
-        <Text
-          key={column.label}
-          variant="smallNumber"
-          color={column === columns.at(-1) ? `team${team}Text` : 'textPrimary'}
-          align="right"
-          style={{ width: column.width }}
-        >
-          {column.getValue(entry)}
-        </Text>
-      ))}
-    </MaxFontScaleContext>
+      <NameAndCells name={name}>
+        {columns.map((column) => (
+          <Text
+            key={column.label}
+            variant="smallNumber"
+            color={column === columns.at(-1) ? `team${team}Text` : 'textPrimary'}
+            align="right"
+            style={{ width: column.width }}
+          >
+            {column.getValue(entry)}
+          </Text>
+        ))}
+      </NameAndCells>
+    </>
   );
   return onPress ? (
     <Touchable onPress={onPress} {...rowProps}>
-      {cells}
+      {content}
     </Touchable>
   ) : (
     <View accessible {...rowProps}>
-      {cells}
+      {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 45, paddingVertical: 4 },
-  name: { paddingLeft: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 45, paddingVertical: 6 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 2 },
+  name: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -6,7 +6,7 @@ import { formatTeamName } from '@/logic/text/matchText';
 import { Column, Row } from '../ui/Flex';
 import { MaxFontScaleContext, Text } from '../ui/Text';
 
-const THREE_DIGIT_SCALE = 0.76;
+const THREE_DIGIT_SCALE = 0.7;
 
 /** Both scores shrink together when either has three digits. */
 export function fitScoreFontSize(fontSize: number, score: PerTeam<number>): number {

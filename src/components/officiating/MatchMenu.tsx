@@ -10,7 +10,7 @@ import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 import type { MatchSheetName } from '@/hooks/routes';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -21,7 +21,9 @@ import { TEAMS } from '@/logic/match/team';
 import { formatTeamName } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 
+import { AdaptiveStack } from '../ui/AdaptiveStack';
 import { ListCard } from '../ui/Card';
+import { Column } from '../ui/Flex';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { SheetScreen } from '../ui/SheetScreen';
 
@@ -41,14 +43,24 @@ function CommandRow({
 
 function SheetRow({ sheetName, ...props }: ListRowProps & { sheetName: MatchSheetName }): ReactNode {
   const { replaceSheet } = useSheets();
-  return <ListRow showChevron onPress={() => replaceSheet(sheetName)} {...props} />;
+  const { isLandscape } = useLayoutSize();
+  return <ListRow showChevron={!isLandscape} onPress={() => replaceSheet(sheetName)} {...props} />;
+}
+
+function MenuGroup({ children }: PropsWithChildren): ReactNode {
+  const { isLandscape } = useLayoutSize();
+  return (
+    <Column fill={isLandscape}>
+      <ListCard>{children}</ListCard>
+    </Column>
+  );
 }
 
 /** The actions that the portrait scoreboard has buttons for and the landscape one does not. */
-function LandscapeRows(): ReactNode {
+function LandscapeGroup(): ReactNode {
   const { config } = useMatch();
   return (
-    <ListCard>
+    <MenuGroup>
       {TEAMS.map((team) => (
         <CommandRow
           key={team}
@@ -59,34 +71,29 @@ function LandscapeRows(): ReactNode {
       ))}
       <SheetRow label="Squads" icon={Users} sheetName="squads" />
       <SheetRow label="End period" icon={Flag} sheetName="period-end" />
-      <CommandRow label="Redo" icon={Redo} command={{ type: 'REDO' }} />
-    </ListCard>
+    </MenuGroup>
   );
 }
 
 export function MatchMenu(): ReactNode {
   const { isLandscape } = useLayoutSize();
   return (
-    <SheetScreen title="Match menu">
-      {isLandscape && <LandscapeRows />}
-      <ListCard>
-        <SheetRow label="Technical point" icon={CirclePlus} sheetName="technical-point" />
-        <SheetRow label="Show a card" icon={RectangleVertical} sheetName="card" />
-        <CommandRow label="Official timeout" icon={CirclePause} command={{ type: 'OFFICIAL_TIMEOUT' }} />
-      </ListCard>
-      <ListCard>
-        <SheetRow label="Raid log" caption="Edit or remove an earlier entry" icon={List} sheetName="log" />
-        <SheetRow
-          label="Corrections"
-          caption="Score, court, raiding team and clock"
-          icon={Pencil}
-          sheetName="corrections"
-        />
-      </ListCard>
-      <ListCard>
-        <CommandRow label="Swap sides" icon={ArrowLeftRight} command={{ type: 'SWAP_SIDES' }} />
-        <SheetRow label="Abandon match" icon={CircleX} destructive sheetName="abandon" />
-      </ListCard>
+    <SheetScreen title="Match menu" wide={isLandscape}>
+      <AdaptiveStack gap={12}>
+        {isLandscape && <LandscapeGroup />}
+        <MenuGroup>
+          <SheetRow label="Technical point" icon={CirclePlus} sheetName="technical-point" />
+          <SheetRow label="Show a card" icon={RectangleVertical} sheetName="card" />
+          <CommandRow label="Official timeout" icon={CirclePause} command={{ type: 'OFFICIAL_TIMEOUT' }} />
+          <CommandRow label="Swap sides" icon={ArrowLeftRight} command={{ type: 'SWAP_SIDES' }} />
+        </MenuGroup>
+        <MenuGroup>
+          <SheetRow label="Raid log" caption="Edit an entry" icon={List} sheetName="log" />
+          <SheetRow label="Corrections" caption="Score, court, clock" icon={Pencil} sheetName="corrections" />
+          <CommandRow label="Redo" icon={Redo} command={{ type: 'REDO' }} />
+          <SheetRow label="Abandon match" icon={CircleX} destructive sheetName="abandon" />
+        </MenuGroup>
+      </AdaptiveStack>
     </SheetScreen>
   );
 }

@@ -36,7 +36,7 @@ export function SuspensionSheet(): ReactNode {
       cancelLabel="Not yet"
       command={{ type: 'SUSPENSION_END', team: player.team, playerId: player.id }}
     >
-      <Row gap={16}>
+      <Row gap={16} style={{ padding: 8 }}>
         <PenaltyCard color="YELLOW" height={40} />
         <SuspensionStatus startClockMs={sanction.startClockMs} />
       </Row>

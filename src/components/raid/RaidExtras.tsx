@@ -89,6 +89,11 @@ export function RaidExtras({ state, draft, onChange }: RaidExtrasProps): ReactNo
       </Row>
       {isExpanded && (
         <Column>
+          <SwitchRow
+            label="Raider stepped out"
+            value={draft.raiderSelfOut}
+            onChange={() => onChange(toggleRaiderSelfOut(draft))}
+          />
           <Section label="Defenders who stepped out">
             <PlayerPicker
               label="Stepped out"
@@ -99,11 +104,6 @@ export function RaidExtras({ state, draft, onChange }: RaidExtrasProps): ReactNo
               onToggle={(defenderId) => onChange(toggleDefenderSelfOut(draft, defenderId))}
             />
           </Section>
-          <SwitchRow
-            label="Raider stepped out"
-            value={draft.raiderSelfOut}
-            onChange={() => onChange(toggleRaiderSelfOut(draft))}
-          />
         </Column>
       )}
     </>

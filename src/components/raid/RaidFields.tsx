@@ -13,6 +13,7 @@ import { useMatch } from '@/store/MatchContext';
 
 import { RaidExtras } from './RaidExtras';
 import { PlayerPicker } from '../match/PlayerPicker';
+import { AdaptiveStack } from '../ui/AdaptiveStack';
 import { Column } from '../ui/Flex';
 import { Section } from '../ui/Section';
 import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
@@ -54,7 +55,7 @@ export function RaidFields({
     />
   );
   return (
-    <Column gap={isLandscape ? 16 : gap} style={isLandscape && { flexDirection: 'row' }}>
+    <AdaptiveStack gap={gap}>
       <Column gap={gap} fill={isLandscape}>
         <Section label={raidName === 'Raid' ? 'Raider' : `Raider · ${raidName}`}>
           <PlayerPicker
@@ -81,6 +82,6 @@ export function RaidFields({
         </Section>
         <RaidExtras state={state} draft={draft} onChange={onDraftChange} />
       </Column>
-    </Column>
+    </AdaptiveStack>
   );
 }

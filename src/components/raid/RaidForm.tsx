@@ -12,6 +12,7 @@ import { RADII } from '@/theme/layout';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography';
 
 import { RaidFields, type RaidFieldsProps } from './RaidFields';
+import { AdaptiveStack } from '../ui/AdaptiveStack';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { SheetScreen } from '../ui/SheetScreen';
@@ -42,7 +43,7 @@ export function RaidForm({
   const preview = raid && createRaidPreview(config, state, raid, leftTeam);
 
   const footer = (
-    <Column gap={isShort ? 8 : 12} style={isLandscape && styles.landscapeFooter}>
+    <AdaptiveStack gap={isShort ? 8 : 12}>
       <Column accessible aria-live="polite" justify="center" fill={isLandscape} style={styles.preview}>
         <Text variant="smallStrong" numberOfLines={2}>
           {preview?.title ?? 'Pick the raider'}
@@ -69,7 +70,7 @@ export function RaidForm({
           onPress={() => raid && onConfirm(raid)}
         />
       </Row>
-    </Column>
+    </AdaptiveStack>
   );
 
   return (
@@ -89,7 +90,6 @@ export function RaidForm({
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  landscapeFooter: { flexDirection: 'row', gap: 16 },
   // Tall enough for three lines, so that a longer preview does not move the controls above it.
   preview: {
     minHeight: 58,

@@ -25,10 +25,10 @@ function ComparisonBar({ row: { label, note, values, texts } }: { row: Compariso
         <Text variant="number" color="teamAText" style={styles.value}>
           {texts.A}
         </Text>
-        <Text variant="small" color="textSecondary" align="center" fill>
-          {label}
-          {note ? <Caption>{` · ${note}`}</Caption> : null}
-        </Text>
+        <Row justify="center" fill style={styles.label}>
+          <Text variant="small">{label}</Text>
+          {note ? <Caption align="center">{note}</Caption> : null}
+        </Row>
         <Text variant="number" color="teamBText" align="right" style={styles.value}>
           {texts.B}
         </Text>
@@ -88,6 +88,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.textSecondary,
   },
   comparison: { paddingBottom: 16 },
+  label: { flexWrap: 'wrap', columnGap: 6 },
   value: { minWidth: 32 },
   bar: { flex: 1, height: 5, borderRadius: 3, backgroundColor: palette.surfaceRaised },
   teamABar: { backgroundColor: palette.teamAFill },

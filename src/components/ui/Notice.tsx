@@ -16,15 +16,13 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'neutral', action }: NoticeProps): ReactNode {
   const styles = useStyles();
-  const content = (
-    <Text variant="small">
-      {message}
-      {action && <Text variant="smallStrong" color="accentText">{` ${action.label}`}</Text>}
-    </Text>
-  );
+  const content = <Text variant="small">{message}</Text>;
   return action ? (
     <Touchable onPress={action.onPress} style={[styles.notice, styles[tone]]}>
       {content}
+      <Text variant="smallStrong" color="accentText">
+        {action.label}
+      </Text>
     </Touchable>
   ) : (
     <View accessible role="alert" aria-live="polite" style={[styles.notice, styles[tone]]}>
@@ -34,7 +32,13 @@ export function Notice({ message, tone = 'neutral', action }: NoticeProps): Reac
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  notice: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: 12, borderRadius: RADII.input },
+  notice: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    gap: 4,
+    padding: 12,
+    borderRadius: RADII.input,
+  },
   neutral: { backgroundColor: palette.surfaceRaised },
   danger: { backgroundColor: palette.dangerTint },
 }));

@@ -83,7 +83,7 @@ export function Sheet({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
+              contentContainerStyle={[styles.body, { paddingBottom: footer ? 4 : 12 }]}
             >
               {children}
             </ScrollView>
@@ -123,6 +123,6 @@ const useStyles = createThemedStyles((palette) => ({
   },
   header: { minHeight: 52, paddingHorizontal: SCREEN_PADDING },
   closeButton: { marginRight: -10 },
-  body: { gap: 12, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  body: { gap: 12, paddingHorizontal: SCREEN_PADDING },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12 },
 }));

@@ -1,20 +1,18 @@
 import dayjs from 'dayjs';
 
-import { MAX_NAME_LENGTH } from '../limits';
 import type { MatchConfig } from '../match/types';
-import { normalizeName } from '../text/names';
+import { normalizeName, splitCharacters } from '../text/names';
 
 /** Characters that a file system or a file URI reserves. */
 const RESERVED_CHARACTERS = /[/\\:*?"<>|#%.[\]{}^`]/g;
 
-/** The result has at most 30 code points, which keeps a two-team name below the 255-byte file name limit. */
+/** Keeps a file name with two teams below the 255-byte limit of file systems. */
+const MAX_NAME_BYTE_COUNT = 100;
+
 function sanitizeName(name: string): string {
-  const codePoints = [...normalizeName(name.replace(RESERVED_CHARACTERS, ' '))];
-  // A code point outside the basic plane takes 4 bytes instead of at most 3.
-  const maxLength = codePoints.some((codePoint) => codePoint.length > 1)
-    ? MAX_NAME_LENGTH * 0.75
-    : MAX_NAME_LENGTH;
-  return codePoints.slice(0, maxLength).join('').trim() || 'Team';
+  const characters = splitCharacters(normalizeName(name.replace(RESERVED_CHARACTERS, ' ')));
+  while (new TextEncoder().encode(characters.join('')).length > MAX_NAME_BYTE_COUNT) characters.pop();
+  return characters.join('').trim() || 'Team';
 }
 
 function formatFileDate(date: string | number): string {

@@ -19,6 +19,7 @@ const COLOR_PAIRS: ColorToken[][] = [
   ['teamBText', 'teamBTint'],
   ['danger', 'dangerTint'],
   ['textPrimary', 'dangerTint'],
+  ['accentText', 'dangerTint'],
   ['textOnFill', 'accentFill'],
   ['textOnFill', 'teamAFill'],
   ['textOnFill', 'teamBFill'],
