@@ -37,6 +37,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // On a cold cache, the first `renderRouter` call of a worker transpiles the whole app.
   testTimeout: 240_000,
+  // The default leaves one core idle, which doubles the run time on a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,

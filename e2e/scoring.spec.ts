@@ -3,6 +3,9 @@ import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 
 import { openMatch, shareFile, test } from './fixtures';
+import { createStoredValues } from '../dev/sample/sampleData';
+import { seedStorage } from '../scripts/preview/seedStorage';
+import { SAMPLE_DATA } from '../scripts/screenshots/sceneData';
 import { createTestMatch, createTouchRaid, FINISH_FROM_FIRST_HALF, playMatch } from '../test/matchBuilders';
 
 test('a match is finished, opened from History and shared with the network off', async ({
@@ -37,6 +40,18 @@ test('a swipe deletes a match after a confirmation', async ({ driver, page }) =>
   await driver.tapButtons('Delete match');
 
   await expect(page.getByText('Finished matches appear here')).toBeVisible();
+});
+
+test('a swiped row closes when the list reuses it for another match', async ({ driver, page }) => {
+  await seedStorage(page, await createStoredValues(SAMPLE_DATA));
+  await page.goto('/history');
+  const firstCard = driver.getControl('button', / win by /).first();
+  await driver.swipeLocatorLeft(firstCard);
+
+  await driver.fillField('Search by team name', 'Queens');
+
+  await expect(firstCard).toContainText('Hill Queens');
+  await expect(firstCard).toBeInViewport({ ratio: 0.99 });
 });
 
 test('a long press logs an empty raid without opening Event Entry', async ({ driver, page }) => {

@@ -1,3 +1,5 @@
+import { runInThisContext } from 'node:vm';
+
 import { act } from '@testing-library/react-native';
 import { AppState, BackHandler, Dimensions, type AppStateStatus } from 'react-native';
 
@@ -39,6 +41,18 @@ export async function runUserAction(action: () => unknown) {
 export async function shiftSystemClock(offsetMs: number) {
   jest.setSystemTime(Date.now() + offsetMs);
   await advanceTime(200);
+}
+
+/** Jest gives tests a copy of `process`, and only the real one changes the zone of `Date`. */
+export async function runInTimeZone(timeZone: string, action: () => Promise<void>) {
+  const { env } = runInThisContext('process');
+  const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  env.TZ = timeZone;
+  try {
+    await action();
+  } finally {
+    env.TZ = originalTimeZone;
+  }
 }
 
 /** No timer runs while the app is away, as on a phone. */

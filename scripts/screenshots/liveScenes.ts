@@ -1,6 +1,6 @@
 import { createMatchScene, createTapSequence, type Scene } from './scene';
-import type { AppDriver } from '../preview/AppDriver';
 import { SCENE_MATCHES } from './sceneData';
+import type { AppDriver } from '../preview/AppDriver';
 
 const { secondHalf, lastDefender, cards, longNamesLive, otherScriptsLive } = SCENE_MATCHES;
 

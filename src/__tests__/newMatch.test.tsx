@@ -69,6 +69,16 @@ describe('the form', () => {
     expect(screen.getByLabelText('Team A name')).toHaveDisplayValue('Tigers');
   });
 
+  test('refuses a new match at the limit of 3,000', async () => {
+    const keys = Array.from({ length: 3000 }, (_, index) => `match:${index}`);
+    await renderApp('/match/new', { values: Object.fromEntries(keys.map((key) => [key, '{}'])) });
+
+    await enterTeamNames();
+
+    expect(screen.getByText(/^Raidbook holds up to 3,000 matches/)).toBeOnTheScreen();
+    expect(getControl('button', 'Start')).toBeDisabled();
+  });
+
   test('closes when the user discards it', async () => {
     await renderApp('/match/new');
     await enterTeamNames();

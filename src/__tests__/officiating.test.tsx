@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import * as keepAwake from 'expo-keep-awake';
 
 import {
   createCard,
@@ -150,6 +151,14 @@ describe('the tie-break', () => {
 });
 
 describe('the display', () => {
+  test('stays awake', async () => {
+    const useKeepAwake = jest.spyOn(keepAwake, 'useKeepAwake');
+
+    await renderMatch();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
   test('puts Hawks on the left after Swap sides', async () => {
     await renderMatch(playMatch(createTouchRaid('A1', ['B1'])));
 

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import * as themeContext from '@/store/ThemeContext';
 
 import type { FakeServices } from '../../test/fakeServices';
-import { createTestMatch, FINISH_FROM_FIRST_HALF, playMatch } from '../../test/matchBuilders';
+import { createTestMatch, FINISH_FROM_FIRST_HALF, playMatch, runCommands } from '../../test/matchBuilders';
 import { createTestServices, launchApp, renderApp, renderMatch, restartApp } from '../../test/renderApp';
-import { advanceTime, shiftSystemClock, suspendApp } from '../../test/systemEvents';
+import { advanceTime, runInTimeZone, shiftSystemClock, suspendApp } from '../../test/systemEvents';
 import {
   getControl,
   getDisplayedScore,
@@ -147,6 +147,27 @@ describe('time', () => {
     await shiftSystemClock(8 * 3_600_000);
 
     expect(screen.getByText('Yesterday · Men International')).toBeOnTheScreen();
+  });
+
+  test('a time-zone change leaves a running clock alone', async () => {
+    await renderMatch(playMatch({ type: 'START_CLOCK' }));
+
+    await runInTimeZone('Pacific/Kiritimati', async () => {
+      await suspendApp(60_000);
+
+      expect(screen.getByRole('timer')).toHaveTextContent('19:00');
+    });
+  });
+
+  test('a time-zone change updates the listed times', async () => {
+    const match = createTestMatch({ createdAt: '2026-12-30T10:30:00.000Z' });
+    await renderApp('/', { matches: [runCommands(match, ...FINISH_FROM_FIRST_HALF)] });
+
+    await runInTimeZone('Pacific/Kiritimati', async () => {
+      await suspendApp(0);
+
+      expect(screen.getByText('31 Dec 2026 · Men International')).toBeOnTheScreen();
+    });
   });
 
   test('a clock tick re-renders one text', async () => {

@@ -8,26 +8,26 @@ import { createStoredValues, generateSampleData } from '../sampleData';
 describe('the sample data', () => {
   const data = generateSampleData(START_EPOCH_MS);
 
-  it('is the same on every run', () => {
+  test('is the same on every run', () => {
     expect(generateSampleData(START_EPOCH_MS).matches.map(({ events }) => events)).toEqual(
       data.matches.map(({ events }) => events),
     );
   });
 
-  it('has finished matches, an abandoned one and one to resume', () => {
+  test('has finished matches, an abandoned one and one to resume', () => {
     expect(countBy(data.matches, getMatchStatus)).toEqual({ FINISHED: 16, ABANDONED: 1, PAUSED: 1 });
   });
 
-  it('has no event in the future', () => {
+  test('has no event in the future', () => {
     const events = data.matches.flatMap((match) => match.events);
     expect(events.filter(({ createdAt }) => Date.parse(createdAt) > START_EPOCH_MS)).toEqual([]);
   });
 
-  it.each(data.teams)('gives $name a valid squad', ({ players }) => {
+  test.each(data.teams)('gives $name a valid squad', ({ players }) => {
     expect(validateSquad(players.map(convertToPlayerDraft))).toBeUndefined();
   });
 
-  it('is stored with one event log per match', async () => {
+  test('is stored with one event log per match', async () => {
     const keys = [...(await createStoredValues(data)).keys()];
     expect(keys.filter((key) => key.startsWith('events:'))).toHaveLength(18);
   });

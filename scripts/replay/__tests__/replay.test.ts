@@ -70,13 +70,13 @@ describe('replaying recordings', () => {
     process.exitCode = undefined;
   });
 
-  it('passes a recording whose values all match', async () => {
+  test('passes a recording whose values all match', async () => {
     await runRecordings([writeRecording('match.json')], verifyRecording);
     expect(outputLines).toEqual(['1 passed, 0 failed']);
     expect(process.exitCode).toBe(0);
   });
 
-  it.each([
+  test.each([
     [
       'event 4 (RAID): score is [ 0, 0 ]; expected [ 0, 1 ]',
       {
@@ -99,14 +99,14 @@ describe('replaying recordings', () => {
     expect(process.exitCode).toBe(1);
   });
 
-  it('reads only the JSON files of a directory', async () => {
+  test('reads only the JSON files of a directory', async () => {
     writeRecording('match.json');
     writeRecording('notes.md');
     await runRecordings([directory], verifyRecording);
     expect(outputLines).toEqual(['1 passed, 0 failed']);
   });
 
-  it('continues after a missing file and an invalid one', async () => {
+  test('continues after a missing file and an invalid one', async () => {
     const filePaths = [
       path.join(directory, 'missing.json'),
       writeRecording('invalid.json', { steps: null }),
@@ -116,7 +116,7 @@ describe('replaying recordings', () => {
     expect(outputLines.at(-1)).toBe('1 passed, 2 failed');
   });
 
-  it('exits with code 2 when there is no recording', async () => {
+  test('exits with code 2 when there is no recording', async () => {
     await runRecordings([directory], verifyRecording);
     expect(process.exitCode).toBe(2);
   });

@@ -3,7 +3,7 @@ import { DoubleTapFilter, type Tap } from '../DoubleTapFilter';
 const FIRST_TAP: Tap = { controlId: 'confirm', timeMs: 0, position: { x: 100, y: 700 }, repeatable: false };
 
 describe('DoubleTapFilter', () => {
-  it.each<[string, Partial<Tap>, boolean]>([
+  test.each<[string, Partial<Tap>, boolean]>([
     ['rejects a second tap on the same control', { timeMs: 349, position: null }, false],
     ['accepts it after 350 ms', { timeMs: 350 }, true],
     ['rejects a tap on another control at the same position', { controlId: 'raid', timeMs: 100 }, false],
@@ -14,7 +14,7 @@ describe('DoubleTapFilter', () => {
     expect(filter.acceptTap({ ...FIRST_TAP, ...secondTap })).toBe(expected);
   });
 
-  it('accepts every tap on a repeatable control', () => {
+  test('accepts every tap on a repeatable control', () => {
     const filter = new DoubleTapFilter();
     expect(
       [0, 50, 100].map((timeMs) => filter.acceptTap({ ...FIRST_TAP, timeMs, repeatable: true })),

@@ -29,7 +29,7 @@ function assertForEveryTeam(assertTeam: (match: Match, team: Team) => void): voi
 describe('the match generator', () => {
   const histories = fc.sample(matchHistoryArbitrary, PARAMETERS);
 
-  it('reaches every event type', () => {
+  test('reaches every event type', () => {
     const eventTypes = new Set(histories.flatMap(({ match }) => match.events.map(({ type }) => type)));
     expect([...eventTypes].sort()).toEqual([
       'CARD',
@@ -49,7 +49,7 @@ describe('the match generator', () => {
     ]);
   });
 
-  it.each(['UNDO', 'REDO', 'EDIT_RAID', 'REMOVE_EVENT', 'FINISH', 'ABANDON'])('reaches %s', (type) => {
+  test.each(['UNDO', 'REDO', 'EDIT_RAID', 'REMOVE_EVENT', 'FINISH', 'ABANDON'])('reaches %s', (type) => {
     expect(histories.flatMap(({ transitions }) => transitions.map(({ command }) => command.type))).toContain(
       type,
     );
@@ -57,7 +57,7 @@ describe('the match generator', () => {
 });
 
 describe('in any match', () => {
-  it('each side has 7 players on court or out, and each of its 9 players has one role', () => {
+  test('each side has 7 players on court or out, and each of its 9 players has one role', () => {
     assertForEveryTeam(({ config, steps }, team) => {
       for (const { after } of steps) {
         const listIds = (role: PlayerRole) => getPlayerIdsWithRole(config, after, team, role);
@@ -68,7 +68,7 @@ describe('in any match', () => {
     });
   });
 
-  it('the point categories sum to the score', () => {
+  test('the point categories sum to the score', () => {
     assertForEveryTeam((match, team) => {
       const { raidPoints, bonusPoints, tacklePoints, lonaCount, extraPoints } = calculateTeamStatistics(
         match,
@@ -80,7 +80,7 @@ describe('in any match', () => {
     });
   });
 
-  it('a raid revives one player per opponent put out, first out, first in', () => {
+  test('a raid revives one player per opponent put out, first out, first in', () => {
     assertForEveryTeam(({ steps }, team) => {
       for (const { event, ruling, before, revived } of steps.filter(isRaidStep)) {
         const outCount = event.team === team ? event.defendersOut.length : Number(ruling.outcome === 'FAIL');
@@ -91,7 +91,7 @@ describe('in any match', () => {
     });
   });
 
-  it('an action followed by Undo restores the score, the squads and the turn', () => {
+  test('an action followed by Undo restores the score, the squads and the turn', () => {
     assertForEveryMatch(({ transitions }) => {
       const actions = transitions.filter(
         ({ before, after }) =>
@@ -103,7 +103,7 @@ describe('in any match', () => {
     });
   });
 
-  it('undoing every action and redoing it restores the state and the log', () => {
+  test('undoing every action and redoing it restores the state and the log', () => {
     assertForEveryMatch(({ match }) => {
       const repeatPerStep = (command: MatchCommand) => match.steps.map(() => command);
       const openMatch = updateProgress(match, { ending: null });
@@ -116,7 +116,7 @@ describe('in any match', () => {
     });
   });
 
-  it('replay equals the live state after every command, edits included', () => {
+  test('replay equals the live state after every command, edits included', () => {
     assertForEveryMatch(({ transitions }) => {
       for (const { after } of transitions) {
         const result = replayEvents(after);
@@ -125,32 +125,32 @@ describe('in any match', () => {
     });
   });
 
-  it('the stored points of the events that are not undone sum to the score plus the tie-break tally', () => {
+  test('the stored points of the events that are not undone sum to the score plus the tie-break tally', () => {
     assertForEveryTeam(({ events, state }, team) => {
       const storedPoints = sumBy(events, (event) => (event.undone ? 0 : event[`points${team}`]));
       expect(storedPoints).toBe(state.sides[team].score + (state.tieBreak?.score[team] ?? 0));
     });
   });
 
-  it('seq counts up from 1 without a gap', () => {
+  test('seq counts up from 1 without a gap', () => {
     assertForEveryMatch(({ match: { events } }) => {
       expect(events.map(({ seq }) => seq)).toEqual(events.map((_, index) => index + 1));
     });
   });
 
-  it('the running-score grid has one entry per point', () => {
+  test('the running-score grid has one entry per point', () => {
     assertForEveryTeam((match, team) => {
       expect(calculateRunningScore(match)[team]).toHaveLength(match.state.sides[team].score);
     });
   });
 
-  it('the period scores sum to the score', () => {
+  test('the period scores sum to the score', () => {
     assertForEveryTeam((match, team) => {
       expect(sumBy(getPeriodScores(match), ({ points }) => points[team])).toBe(match.state.sides[team].score);
     });
   });
 
-  it('the timeline ends at the score', () => {
+  test('the timeline ends at the score', () => {
     assertForEveryMatch(({ match }) => {
       expect(calculateTimeline(match).points.at(-1)?.score).toEqual(getScore(match.state));
     });

@@ -2,7 +2,7 @@ import { createTestMatch } from '../../../../test/matchBuilders';
 import { getBackupBaseName, getMatchBaseName } from '../fileNames';
 
 describe('getMatchBaseName', () => {
-  it.each([
+  test.each([
     ['Tigers', 'Tigers'],
     ['a/b', 'a b'],
     ['..\\..\\x', 'x'],
@@ -16,7 +16,7 @@ describe('getMatchBaseName', () => {
     );
   });
 
-  it.each(['x', 'किं', '🐯'])(
+  test.each(['x', 'किं', '🐯'])(
     'leaves 40 of 255 bytes for a suffix when both names are 30 × %s',
     (character) => {
       const name = character.repeat(30);
@@ -28,7 +28,7 @@ describe('getMatchBaseName', () => {
 });
 
 describe('getBackupBaseName', () => {
-  it.each(['2027-01-09T00:00', '2027-01-09T23:59'])('uses the local date at %s', (localTime) => {
+  test.each(['2027-01-09T00:00', '2027-01-09T23:59'])('uses the local date at %s', (localTime) => {
     expect(getBackupBaseName(Date.parse(localTime))).toBe('Raidbook backup 2027-01-09');
   });
 });

@@ -24,11 +24,11 @@ function parseRowWithName(name: string): Record<string, string> | undefined {
 }
 
 describe('createRaidLogCsv', () => {
-  it('starts with a byte order mark and the header', () => {
+  test('starts with a byte order mark and the header', () => {
     expect(createRaidLogCsv(playMatch())).toMatch(/^\uFEFFNo\.,Period,Time left,Event,Team,Raider,/);
   });
 
-  it('writes a raid with its time, its players and its points, the lona included', () => {
+  test('writes a raid with its time, its players and its points, the lona included', () => {
     const raid = createTouchRaid('A1', ['B1', 'B2', 'B3'], { selfOutIds: ['B3'] });
     const match = runCommandsAt(655_000, playMatch({ type: 'START_CLOCK' }, ...reduceCourt('B', 3)), raid);
     expect(parseRows(match).at(-1)).toMatchObject({
@@ -45,23 +45,23 @@ describe('createRaidLogCsv', () => {
     });
   });
 
-  it('omits undone events', () => {
+  test('omits undone events', () => {
     expect(parseRows(playMatch(...createEmptyRaids(2), { type: 'UNDO' }))).toMatchObject([{ Raider: 'A1' }]);
   });
 
-  it('writes an empty do-or-die raid as failed', () => {
+  test('writes an empty do-or-die raid as failed', () => {
     expect(parseRows(playLeagueMatch(...createEmptyRaids(5))).at(-1)).toMatchObject({
       Outcome: 'Failed',
       'Do-or-die': 'Yes',
     });
   });
 
-  it('keeps a removed point numeric', () => {
+  test('keeps a removed point numeric', () => {
     const match = playMatch(createFailedRaid('A1'), { type: 'SCORE_CORRECTION', team: 'B', delta: -1 });
     expect(parseRows(match)[1]?.['Points: Hawks']).toBe('-1');
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)'])('escapes the formula %s with an apostrophe', (name) => {
+  test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('escapes the formula %s with an apostrophe', (name) => {
     expect(parseRowWithName(name)).toMatchObject({
       Team: `'${name}`,
       Raider: `'${name}`,
@@ -69,7 +69,7 @@ describe('createRaidLogCsv', () => {
     });
   });
 
-  it.each(['Kumar, "Bull"', 'a/b', 'पुणेरी पलटन', 'தமிழ்', 'تهران'])('preserves the name %s', (name) => {
+  test.each(['Kumar, "Bull"', 'a/b', 'पुणेरी पलटन', 'தமிழ்', 'تهران'])('preserves the name %s', (name) => {
     expect(parseRowWithName(name)).toMatchObject({ Team: name, Raider: name, [`Score: ${name}`]: '0' });
   });
 });

@@ -9,7 +9,7 @@ import { HAWKS_WIN_FIVE_RAIDS } from '../../match/__tests__/scenarios';
 import { createResultText } from '../resultText';
 
 describe('createResultText', () => {
-  it('lists the result, the team figures and the top players', () => {
+  test('lists the result, the team figures and the top players', () => {
     const match = playMatch(
       createTouchRaid('A1', ['B6', 'B7'], { bonus: true }),
       ...START_SECOND_HALF,
@@ -39,17 +39,17 @@ describe('createResultText', () => {
     ]);
   });
 
-  it('keeps the tie-break tally apart from the score', () => {
+  test('keeps the tie-break tally apart from the score', () => {
     expect(createResultText(playMatch(...HAWKS_WIN_FIVE_RAIDS, { type: 'FINISH' }))).toContain(
       'Tigers 0–0 Hawks\nHawks win 6–4 on five raids\n',
     );
   });
 
-  it('omits half time for a match abandoned before it', () => {
+  test('omits half time for a match abandoned before it', () => {
     expect(createResultText(playMatch({ type: 'ABANDON' }))).toContain('Match abandoned\n9 Jan 2027');
   });
 
-  it('leaves no empty paragraph when nobody scored', () => {
+  test('leaves no empty paragraph when nobody scored', () => {
     expect(createResultText(playMatch(...FINISH_FROM_FIRST_HALF))).toContain('0 v 0\n\nScored with Raidbook');
   });
 });

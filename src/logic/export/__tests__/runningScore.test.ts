@@ -12,7 +12,7 @@ import { calculateRunningScore, type PointKind, type RunningScorePoint } from '.
 import { getGridColumnCount, renderRunningScoreGrid } from '../runningScoreHtml';
 
 describe('calculateRunningScore', () => {
-  it.each<[string, MatchCommand[], PointKind[]]>([
+  test.each<[string, MatchCommand[], PointKind[]]>([
     [
       'a bonus before the touch of the same raid',
       [createTouchRaid('A1', ['B1'], { bonus: true })],
@@ -42,7 +42,7 @@ describe('calculateRunningScore', () => {
     );
   });
 
-  it('marks the bonus as the first point when both teams score in the first raid', () => {
+  test('marks the bonus as the first point when both teams score in the first raid', () => {
     const match = runCommands(createTestMatch({ firstRaider: 'B' }), createFailedRaid('B1', { bonus: true }));
     expect(calculateRunningScore(match)).toEqual({
       A: [{ kind: 'OUT', isFirstOfMatch: false }],
@@ -52,7 +52,7 @@ describe('calculateRunningScore', () => {
 });
 
 describe('the running-score grid', () => {
-  it.each([
+  test.each([
     [[38, 35], 30],
     [[117, 12], 30],
     [[200, 200], 40],
@@ -60,7 +60,7 @@ describe('the running-score grid', () => {
     expect(getGridColumnCount(pointCounts)).toBe(expectedCount);
   });
 
-  it('draws a symbol for each of 117 points', () => {
+  test('draws a symbol for each of 117 points', () => {
     const points = Array<RunningScorePoint>(117).fill({ kind: 'TECHNICAL', isFirstOfMatch: false });
     expect(renderRunningScoreGrid(points, 30).match(/<circle/g)).toHaveLength(117);
   });

@@ -21,7 +21,7 @@ const COMMANDS: MatchCommand[] = [
 describe('createScoreSheetHtml', () => {
   const text = createScoreSheetHtml(playMatch(...COMMANDS)).replace(/(<[^>]+>|\s)+/g, ' ');
 
-  it.each([
+  test.each([
     ['the result', 'Tigers 1–1 Hawks Hawks win 6–4 on five raids'],
     ['the first raid', 'First raid: Tigers'],
     ['the scores by period', 'Team H1 H2 Total Lonas Tie-break Tigers 1 0 1 0 4 Hawks 1 0 1 0 6'],
@@ -35,7 +35,7 @@ describe('createScoreSheetHtml', () => {
     expect(text).toContain(expectedText);
   });
 
-  it('escapes every occurrence of a name that contains markup', () => {
+  test('escapes every occurrence of a name that contains markup', () => {
     const name = '<b>A&B</b>';
     const players = playMatch().config.players.map((player) => ({ ...player, label: name }));
     const html = createScoreSheetHtml(

@@ -21,12 +21,12 @@ const YELLOW_CARD = createCard('B7', 'YELLOW');
 const RED_CARD = createCard('B7', 'RED');
 
 describe('a technical point', () => {
-  it('scores 1 with no revival and no change of turn', () => {
+  test('scores 1 with no revival and no change of turn', () => {
     const { state } = playMatch(...reduceCourt('A', 6), { type: 'TECHNICAL_POINT', team: 'A' });
     expect(state).toMatchObject({ raidingTeam: 'A', sides: { A: { score: 1, outQueue: ['A7'] } } });
   });
 
-  it.each([
+  test.each([
     ['YELLOW', true, 1],
     ['YELLOW', false, 0],
     ['RED', true, 1],
@@ -43,7 +43,7 @@ describe('a technical point', () => {
 });
 
 describe('a green card', () => {
-  it('is recorded only', () => {
+  test('is recorded only', () => {
     const match = playMatch(createCard('B7', 'GREEN'));
     expect(match.events).toMatchObject([{ type: 'CARD', color: 'GREEN' }]);
     expect(match.state).toEqual(playMatch().state);
@@ -51,18 +51,18 @@ describe('a green card', () => {
 });
 
 describe('a yellow card', () => {
-  it('suspends a player on court', () => {
+  test('suspends a player on court', () => {
     expect(getSideAfter([], YELLOW_CARD).sanctions.B7).toEqual({ type: 'SUSPENDED', startClockMs: 60_000 });
   });
 
-  it('keeps the queue position of an out player', () => {
+  test('keeps the queue position of an out player', () => {
     expect(getSideAfter(B7_AND_B6_OUT, YELLOW_CARD)).toMatchObject({
       outQueue: ['B7', 'B6'],
       sanctions: { B7: { type: 'SUSPENSION_PENDING' } },
     });
   });
 
-  it.each([
+  test.each([
     ['revival', createFailedRaid('A1')],
     ['lona', createTouchRaid('A1', ['B1', 'B2', 'B3', 'B4', 'B5'])],
   ])('suspends an out player from the %s that returns that player', (_, raid) => {
@@ -72,26 +72,26 @@ describe('a yellow card', () => {
     });
   });
 
-  it('restarts the 2 minutes of a suspended player', () => {
+  test('restarts the 2 minutes of a suspended player', () => {
     expect(getSideAfter([YELLOW_CARD], YELLOW_CARD).sanctions.B7).toEqual({
       type: 'SUSPENDED',
       startClockMs: 60_000,
     });
   });
 
-  it('leaves the full 2 minutes to a player who is waiting to be suspended', () => {
+  test('leaves the full 2 minutes to a player who is waiting to be suspended', () => {
     expect(getSideAfter([...B7_AND_B6_OUT, YELLOW_CARD], YELLOW_CARD).sanctions.B7).toEqual({
       type: 'SUSPENSION_PENDING',
     });
   });
 
-  it('is recorded only for a reserve', () => {
+  test('is recorded only for a reserve', () => {
     expect(playMatch(createCard('B8', 'YELLOW')).state).toEqual(playMatch().state);
   });
 });
 
 describe('a red card', () => {
-  it.each([
+  test.each([
     ['on court', []],
     ['out', B7_AND_B6_OUT],
     ['suspended', [YELLOW_CARD]],
@@ -100,22 +100,22 @@ describe('a red card', () => {
     expect(getSideAfter(commands, RED_CARD).sanctions.B7).toEqual({ type: 'SENT_OFF' });
   });
 
-  it('brings on no replacement', () => {
+  test('brings on no replacement', () => {
     expect(getActivePlayerIds(getSideAfter([], RED_CARD))).toEqual(['B1', 'B2', 'B3', 'B4', 'B5', 'B6']);
   });
 
-  it('removes an out player from the queue', () => {
+  test('removes an out player from the queue', () => {
     expect(getSideAfter(B7_AND_B6_OUT, RED_CARD).outQueue).toEqual(['B6']);
   });
 
-  it('prevents a reserve from coming on', () => {
+  test('prevents a reserve from coming on', () => {
     expect(getRuleError(playMatch(createCard('B8', 'RED')), createSubstitution('B', 'B1', 'B8'))).toEqual({
       code: 'PLAYER_SENT_OFF',
       playerId: 'B8',
     });
   });
 
-  it('cannot be followed by another card', () => {
+  test('cannot be followed by another card', () => {
     expect(getRuleError(playMatch(RED_CARD), YELLOW_CARD)).toEqual({
       code: 'PLAYER_SENT_OFF',
       playerId: 'B7',

@@ -11,30 +11,30 @@ import { getRuleError } from './scenarios';
 const runningMatch = playMatch({ type: 'START_CLOCK' });
 
 describe('the match clock', () => {
-  it('waits at 20:00 until it is started', () => {
+  test('waits at 20:00 until it is started', () => {
     expect(getRemainingMs(playMatch(), START_EPOCH_MS + 60_000)).toBe(1_200_000);
   });
 
-  it('runs from its stored timestamp without further commands', () => {
+  test('runs from its stored timestamp without further commands', () => {
     expect(getRemainingMs(runningMatch, START_EPOCH_MS + 60_000)).toBe(1_140_000);
   });
 
-  it('makes the match LIVE while running and PAUSED otherwise', () => {
+  test('makes the match LIVE while running and PAUSED otherwise', () => {
     expect([runningMatch, playMatch()].map(getMatchStatus)).toEqual(['LIVE', 'PAUSED']);
   });
 
-  it('excludes the time for which it was paused', () => {
+  test('excludes the time for which it was paused', () => {
     const pausedMatch = runCommandsAt(10_000, runningMatch, { type: 'PAUSE_CLOCK' });
     const match = runCommandsAt(70_000, pausedMatch, { type: 'START_CLOCK' });
     expect(getRemainingMs(match, START_EPOCH_MS + 75_000)).toBe(1_185_000);
   });
 
-  it('loses no time when started twice', () => {
+  test('loses no time when started twice', () => {
     const match = runCommandsAt(10_000, runningMatch, { type: 'START_CLOCK' });
     expect(getRemainingMs(match, START_EPOCH_MS + 20_000)).toBe(1_180_000);
   });
 
-  it('stamps events with playing time, without the break', () => {
+  test('stamps events with playing time, without the break', () => {
     const breakMatch = runCommandsAt(600_000, runningMatch, { type: 'PERIOD_END', nextPeriod: 'BREAK' });
     const match = runCommandsAt(
       900_000,
@@ -49,40 +49,40 @@ describe('the match clock', () => {
 describe('a period that expired while the app was away', () => {
   const match = runCommandsAt(5_000_000, runningMatch, { type: 'SYNCHRONIZE_CLOCK' });
 
-  it('pauses at 0:00', () => {
+  test('pauses at 0:00', () => {
     expect(match.progress).toMatchObject({ periodStartEpochMs: null, elapsedInPeriodMs: 1_200_000 });
   });
 
-  it('waits for the scorer to end it', () => {
+  test('waits for the scorer to end it', () => {
     expect([match.state.period, hasPeriodExpired(match)]).toEqual(['H1', true]);
   });
 
-  it('accepts the last raid', () => {
+  test('accepts the last raid', () => {
     const { events } = runCommandsAt(5_000_000, match, createTouchRaid('A1', ['B1']));
     expect(events).toMatchObject([{ pointsA: 1, matchClockMs: 1_200_000 }]);
   });
 
-  it('cannot be restarted', () => {
+  test('cannot be restarted', () => {
     expect(getRuleError(match, { type: 'START_CLOCK' }, 5_000_000)).toEqual({ code: 'CLOCK_EXPIRED' });
   });
 });
 
 describe('a system clock change', () => {
-  it('never makes elapsed time negative', () => {
+  test('never makes elapsed time negative', () => {
     expect(getMatchClockMs(runningMatch, START_EPOCH_MS - 3_600_000)).toBe(0);
   });
 
-  it('continues from the last sampled time after a move back', () => {
+  test('continues from the last sampled time after a move back', () => {
     const sampledMatch = runCommandsAt(60_000, runningMatch, createEmptyRaid('A1'));
     const match = runCommandsAt(-3_600_000, sampledMatch, { type: 'SYNCHRONIZE_CLOCK' });
     expect(getMatchClockMs(match, START_EPOCH_MS - 3_590_000)).toBe(70_000);
   });
 
-  it('stops at 0:00 after a move forward', () => {
+  test('stops at 0:00 after a move forward', () => {
     expect(getRemainingMs(runningMatch, START_EPOCH_MS + 86_400_000)).toBe(0);
   });
 
-  it('ends a timeout within 30 seconds of a move back', () => {
+  test('ends a timeout within 30 seconds of a move back', () => {
     const match = runCommandsAt(-3_600_000, playMatch({ type: 'TIMEOUT', team: 'A' }), {
       type: 'SYNCHRONIZE_CLOCK',
     });

@@ -12,12 +12,12 @@ import type { MatchCommand } from '../commands';
 import { getRuleError, reduceCourt, START_TIE_BREAK } from './scenarios';
 
 describe('a score correction', () => {
-  it('adds a point without a revival', () => {
+  test('adds a point without a revival', () => {
     const match = playMatch(...reduceCourt('A', 6), { type: 'SCORE_CORRECTION', team: 'A', delta: 1 });
     expect(match.state.sides.A).toMatchObject({ score: 1, outQueue: ['A7'] });
   });
 
-  it('removes a point', () => {
+  test('removes a point', () => {
     const match = playMatch(createTouchRaid('A1', ['B1', 'B2']), {
       type: 'SCORE_CORRECTION',
       team: 'A',
@@ -26,7 +26,7 @@ describe('a score correction', () => {
     expect(match.state.sides.A.score).toBe(1);
   });
 
-  it.each([
+  test.each([
     ['the match score', []],
     ['the tie-break tally', [createFailedRaid('A1', { bonus: true }), ...START_TIE_BREAK]],
   ])('never takes %s below 0', (_, commands) => {
@@ -37,7 +37,7 @@ describe('a score correction', () => {
 });
 
 describe('a court correction', () => {
-  it('moves a player to the end of the out queue without a point', () => {
+  test('moves a player to the end of the out queue without a point', () => {
     const match = playMatch(createTouchRaid('A1', ['B5']), {
       type: 'COURT_CORRECTION',
       team: 'B',
@@ -47,7 +47,7 @@ describe('a court correction', () => {
     expect(match.state.sides).toMatchObject({ A: { score: 1 }, B: { outQueue: ['B5', 'B2'] } });
   });
 
-  it('returns a player from any queue position', () => {
+  test('returns a player from any queue position', () => {
     const match = playMatch(...reduceCourt('B', 4), {
       type: 'COURT_CORRECTION',
       team: 'B',
@@ -57,7 +57,7 @@ describe('a court correction', () => {
     expect(match.state.sides.B.outQueue).toEqual(['B7', 'B5']);
   });
 
-  it('never moves the last active player', () => {
+  test('never moves the last active player', () => {
     const match = playMatch(...reduceCourt('B', 2), createCard('B2', 'YELLOW'));
     expect(getRuleError(match, { type: 'COURT_CORRECTION', team: 'B', playerId: 'B1', role: 'OUT' })).toEqual(
       { code: 'LAST_ACTIVE_PLAYER', playerId: 'B1' },
@@ -66,7 +66,7 @@ describe('a court correction', () => {
 });
 
 describe('a turn correction', () => {
-  it('switches the raiding team', () => {
+  test('switches the raiding team', () => {
     expect(playMatch({ type: 'TURN_CORRECTION', team: 'B' }).state.raidingTeam).toBe('B');
   });
 });
@@ -74,22 +74,22 @@ describe('a turn correction', () => {
 describe('a clock correction', () => {
   const correction: MatchCommand = { type: 'CLOCK_CORRECTION', remainingMs: 90_000 };
 
-  it('starts a paused clock from exactly the time set', () => {
+  test('starts a paused clock from exactly the time set', () => {
     const match = runCommandsAt(45_000, playMatch(correction), { type: 'START_CLOCK' });
     expect(getRemainingMs(match, START_EPOCH_MS + 46_000)).toBe(89_000);
   });
 
-  it('leaves a running clock running', () => {
+  test('leaves a running clock running', () => {
     const match = runCommandsAt(45_000, playMatch({ type: 'START_CLOCK' }), correction);
     expect(getRemainingMs(match, START_EPOCH_MS + 55_000)).toBe(80_000);
   });
 
-  it('gives an expired period time again, paused', () => {
+  test('gives an expired period time again, paused', () => {
     const match = runCommandsAt(2_000_000, playMatch({ type: 'START_CLOCK' }), correction);
     expect(getRemainingMs(match, START_EPOCH_MS + 2_010_000)).toBe(90_000);
   });
 
-  it.each([-1, 1_200_001, NaN])('refuses remainingMs %d', (remainingMs) => {
+  test.each([-1, 1_200_001, NaN])('refuses remainingMs %d', (remainingMs) => {
     expect(getRuleError(playMatch(), { type: 'CLOCK_CORRECTION', remainingMs })).toEqual({
       code: 'CLOCK_OUT_OF_RANGE',
     });
@@ -97,7 +97,7 @@ describe('a clock correction', () => {
 });
 
 describe('swapping sides', () => {
-  it('changes the display flag only', () => {
+  test('changes the display flag only', () => {
     const match = playMatch(createTouchRaid('A1', ['B1']));
     expect(runCommands(match, { type: 'SWAP_SIDES' })).toEqual({
       ...match,

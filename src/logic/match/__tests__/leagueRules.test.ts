@@ -11,7 +11,7 @@ import { isDoOrDieRaid } from '../raidRules';
 import { createEmptyRaids, getStep, playLeagueMatch, reduceCourt } from './scenarios';
 
 describe('super tackle', () => {
-  it.each([
+  test.each([
     [4, 1],
     [3, 2],
     [1, 2],
@@ -20,21 +20,21 @@ describe('super tackle', () => {
     expect(match.state.sides.B.score).toBe(expectedPoints);
   });
 
-  it('does not apply while the switch is off', () => {
+  test('does not apply while the switch is off', () => {
     expect(playMatch(...reduceCourt('B', 3), createFailedRaid('A1')).state.sides.B.score).toBe(1);
   });
 
-  it('revives one player', () => {
+  test('revives one player', () => {
     const match = playLeagueMatch(...reduceCourt('B', 3), createFailedRaid('A1'));
     expect(getStep(match, -1).revived).toEqual(['B7']);
   });
 
-  it('includes a raider self-out', () => {
+  test('includes a raider self-out', () => {
     const match = playLeagueMatch(...reduceCourt('B', 3), createFailedRaid('A1', { raiderSelfOut: true }));
     expect(match.state.sides.B.score).toBe(2);
   });
 
-  it('counts the defenders at the start of the raid', () => {
+  test('counts the defenders at the start of the raid', () => {
     const raid = createFailedRaid('A1', { defendersOut: ['B1'], selfOutIds: ['B1'] });
     expect(playLeagueMatch(...reduceCourt('B', 4), raid).state.sides.B.score).toBe(1);
   });
@@ -46,38 +46,38 @@ describe('do-or-die', () => {
     return isDoOrDieRaid(config, state);
   }
 
-  it('puts the raider out on a third consecutive empty raid', () => {
+  test('puts the raider out on a third consecutive empty raid', () => {
     expect(playLeagueMatch(...createEmptyRaids(5)).state.sides).toMatchObject({
       A: { outQueue: ['A3'] },
       B: { score: 1 },
     });
   });
 
-  it('stores that raid as entered and rules it a raider self-out', () => {
+  test('stores that raid as entered and rules it a raider self-out', () => {
     expect(getStep(playLeagueMatch(...createEmptyRaids(5)), -1)).toMatchObject({
       event: { outcome: 'EMPTY' },
       ruling: { outcome: 'FAIL', raiderSelfOut: true, doOrDie: true },
     });
   });
 
-  it('concedes a super tackle when empty against 3 defenders', () => {
+  test('concedes a super tackle when empty against 3 defenders', () => {
     expect(playLeagueMatch(...reduceCourt('B', 3), ...createEmptyRaids(5)).state.sides.B.score).toBe(2);
   });
 
-  it('is satisfied by a bonus alone', () => {
+  test('is satisfied by a bonus alone', () => {
     const match = playLeagueMatch(...createEmptyRaids(4), createTouchRaid('A1', [], { bonus: true }));
     expect(getScore(match.state)).toEqual({ A: 1, B: 0 });
   });
 
-  it('does not apply while the switch is off', () => {
+  test('does not apply while the switch is off', () => {
     expect(getScore(playMatch(...createEmptyRaids(6)).state)).toEqual({ A: 0, B: 0 });
   });
 
-  it('counts each team separately', () => {
+  test('counts each team separately', () => {
     expect(isNextRaidDoOrDie(...createEmptyRaids(3))).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['a successful raid', createTouchRaid('A1', ['B7'])],
     ['a failed raid', createFailedRaid('A1')],
     ['an empty do-or-die raid', createEmptyRaid('A1')],
@@ -85,11 +85,11 @@ describe('do-or-die', () => {
     expect(isNextRaidDoOrDie(...createEmptyRaids(4), raid, createFailedRaid('B1'))).toBe(false);
   });
 
-  it('is reset by the end of a period', () => {
+  test('is reset by the end of a period', () => {
     expect(isNextRaidDoOrDie(...createEmptyRaids(4), ...START_SECOND_HALF)).toBe(false);
   });
 
-  it.each<[string, MatchCommand[]]>([
+  test.each<[string, MatchCommand[]]>([
     ['a tackle', [createFailedRaid('B1')]],
     ['a lona', [...reduceCourt('A', 1), createTouchRaid('B1', ['A1'])]],
     ['a technical point', [createEmptyRaid('B1'), { type: 'TECHNICAL_POINT', team: 'A' }]],

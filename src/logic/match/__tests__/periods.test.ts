@@ -20,7 +20,7 @@ const START_SECOND_OVERTIME: MatchCommand[] = [...START_OVERTIME, { type: 'PERIO
 const POINT_FOR_A: MatchCommand = { type: 'TECHNICAL_POINT', team: 'A' };
 
 describe('a new period', () => {
-  it.each([
+  test.each([
     ['the first half', 'B', []],
     ['the second half', 'A', START_SECOND_HALF],
     ['overtime 1', 'B', START_OVERTIME],
@@ -32,7 +32,7 @@ describe('a new period', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['the second half', 1_200_000, START_SECOND_HALF],
     ['overtime', 300_000, START_OVERTIME],
   ])('%s starts paused at %i ms', (_, expectedMs, commands) => {
@@ -40,7 +40,7 @@ describe('a new period', () => {
     expect(getRemainingMs(match, START_EPOCH_MS + 90_000)).toBe(expectedMs);
   });
 
-  it('keeps the out queues', () => {
+  test('keeps the out queues', () => {
     expect(playMatch(...reduceCourt('B', 5), ...START_OVERTIME).state.sides.B.outQueue).toEqual(['B7', 'B6']);
   });
 });
@@ -48,11 +48,11 @@ describe('a new period', () => {
 describe('the break', () => {
   const match = runCommandsAt(60_000, playMatch(), { type: 'PERIOD_END', nextPeriod: 'BREAK' });
 
-  it('has the status BREAK', () => {
+  test('has the status BREAK', () => {
     expect(getMatchStatus(match)).toBe('BREAK');
   });
 
-  it.each([
+  test.each([
     ['counts down from the end of the first half', 160_000, 200_000],
     ['waits at 0:00', 900_000, 0],
     ['never exceeds its length when the system clock moves back', 0, 300_000],
@@ -60,7 +60,7 @@ describe('the break', () => {
     expect(getRemainingMs(match, START_EPOCH_MS + offsetMs)).toBe(expectedMs);
   });
 
-  it.each<MatchCommand>([
+  test.each<MatchCommand>([
     createEmptyRaid('B1'),
     { type: 'TIMEOUT', team: 'A' },
     { type: 'OFFICIAL_TIMEOUT' },
@@ -71,7 +71,7 @@ describe('the break', () => {
 });
 
 describe('getNextPeriods', () => {
-  it.each<[string, Partial<MatchConfig>, MatchCommand[], NextPeriod[]]>([
+  test.each<[string, Partial<MatchConfig>, MatchCommand[], NextPeriod[]]>([
     ['offers the break after the first half', {}, [], ['BREAK']],
     ['skips a break of length 0', { breakSec: 0 }, [], ['H2']],
     ['offers overtime and a tie-break when level', {}, START_SECOND_HALF, ['OT', 'TIE_BREAK']],
@@ -92,22 +92,22 @@ describe('getNextPeriods', () => {
 });
 
 describe('ending a match', () => {
-  it('can finish as a tie although overtime is enabled', () => {
+  test('can finish as a tie although overtime is enabled', () => {
     expect(getMatchStatus(playMatch(...FINISH_FROM_FIRST_HALF))).toBe('FINISHED');
   });
 
-  it.each([
+  test.each([
     ['the first half', []],
     ['overtime 1', START_OVERTIME],
   ])('cannot finish in %s', (_, commands) => {
     expect(getRuleError(playMatch(...commands), { type: 'FINISH' })).toEqual({ code: 'PERIODS_REMAIN' });
   });
 
-  it('has no winner when abandoned', () => {
+  test('has no winner when abandoned', () => {
     expect(getWinningTeam(getMatchOverview(playMatch(POINT_FOR_A, { type: 'ABANDON' })))).toBeNull();
   });
 
-  it.each(['FINISH', 'ABANDON'] as const)('reopens paused in the state before %s', (type) => {
+  test.each(['FINISH', 'ABANDON'] as const)('reopens paused in the state before %s', (type) => {
     const match = playMatch(POINT_FOR_A, ...START_SECOND_HALF, { type: 'START_CLOCK' });
     const reopenedMatch = runCommandsAt(500_000, runCommandsAt(60_000, match, { type }), { type: 'REOPEN' });
     expect(reopenedMatch).toEqual(runCommandsAt(60_000, match, { type: 'PAUSE_CLOCK' }));

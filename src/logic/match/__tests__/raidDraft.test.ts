@@ -19,19 +19,19 @@ const failedDraft = setOutcome(EMPTY_RAID_DRAFT, 'FAIL');
 const tackleDraft = toggleDefender(failedDraft, 'B3');
 
 describe('tapping a defender', () => {
-  it('switches an empty raid to Successful', () => {
+  test('switches an empty raid to Successful', () => {
     expect(touchDraft).toMatchObject({ outcome: 'SUCCESS', defendersOut: ['B3'] });
   });
 
-  it('keeps the order of the taps', () => {
+  test('keeps the order of the taps', () => {
     expect(toggleDefender(touchDraft, 'B1').defendersOut).toEqual(['B3', 'B1']);
   });
 
-  it('returns to an empty raid when it clears the last point', () => {
+  test('returns to an empty raid when it clears the last point', () => {
     expect(toggleDefender(touchDraft, 'B3')).toEqual(EMPTY_RAID_DRAFT);
   });
 
-  it('picks a single tackler under Failed', () => {
+  test('picks a single tackler under Failed', () => {
     expect(toggleDefender(tackleDraft, 'B1')).toMatchObject({
       outcome: 'FAIL',
       tacklerId: 'B1',
@@ -39,21 +39,21 @@ describe('tapping a defender', () => {
     });
   });
 
-  it('clears the tackler on a second tap', () => {
+  test('clears the tackler on a second tap', () => {
     expect(toggleDefender(tackleDraft, 'B3')).toEqual(failedDraft);
   });
 
-  it('converts a self-out to a touch', () => {
+  test('converts a self-out to a touch', () => {
     expect(toggleDefender(toggleDefenderSelfOut(EMPTY_RAID_DRAFT, 'B3'), 'B3')).toEqual(touchDraft);
   });
 });
 
 describe('tapping Bonus', () => {
-  it('switches an empty raid to Successful', () => {
+  test('switches an empty raid to Successful', () => {
     expect(toggleBonus(EMPTY_RAID_DRAFT)).toMatchObject({ outcome: 'SUCCESS', bonus: true });
   });
 
-  it('keeps a failed raid failed', () => {
+  test('keeps a failed raid failed', () => {
     expect(toggleBonus(failedDraft)).toMatchObject({ outcome: 'FAIL', bonus: true });
   });
 });
@@ -61,7 +61,7 @@ describe('tapping Bonus', () => {
 describe('picking an outcome', () => {
   const draft = toggleBonus(toggleDefenderSelfOut(touchDraft, 'B5'));
 
-  it('Failed drops the touches and keeps the bonus and the self-outs', () => {
+  test('Failed drops the touches and keeps the bonus and the self-outs', () => {
     expect(setOutcome(draft, 'FAIL')).toMatchObject({
       defendersOut: ['B5'],
       selfOutIds: ['B5'],
@@ -69,24 +69,24 @@ describe('picking an outcome', () => {
     });
   });
 
-  it('Empty raid clears everything', () => {
+  test('Empty raid clears everything', () => {
     expect(setOutcome(draft, 'EMPTY')).toEqual(EMPTY_RAID_DRAFT);
   });
 
-  it('Successful drops the tackler', () => {
+  test('Successful drops the tackler', () => {
     expect(setOutcome(tackleDraft, 'SUCCESS')).toMatchObject({ outcome: 'SUCCESS', tacklerId: null });
   });
 });
 
 describe('marking a player as stepped out', () => {
-  it('converts a touch without changing the queue order', () => {
+  test('converts a touch without changing the queue order', () => {
     expect(toggleDefenderSelfOut(toggleDefender(touchDraft, 'B1'), 'B3')).toMatchObject({
       defendersOut: ['B3', 'B1'],
       selfOutIds: ['B3'],
     });
   });
 
-  it('replaces the tackler when the player is the raider', () => {
+  test('replaces the tackler when the player is the raider', () => {
     expect(toggleRaiderSelfOut(tackleDraft)).toMatchObject({
       outcome: 'FAIL',
       raiderSelfOut: true,
@@ -94,13 +94,13 @@ describe('marking a player as stepped out', () => {
     });
   });
 
-  it('is reverted by a second tap on the raider', () => {
+  test('is reverted by a second tap on the raider', () => {
     expect(toggleRaiderSelfOut(toggleRaiderSelfOut(EMPTY_RAID_DRAFT))).toEqual(EMPTY_RAID_DRAFT);
   });
 });
 
 describe('any sequence of taps', () => {
-  it('gives a raid that the engine accepts', () => {
+  test('gives a raid that the engine accepts', () => {
     const tapHandlers: ((draft: RaidDraft, defenderId: string) => RaidDraft)[] = [
       toggleDefender,
       toggleDefenderSelfOut,
@@ -123,7 +123,7 @@ describe('any sequence of taps', () => {
 });
 
 describe('getInitialRaiderId', () => {
-  it.each([
+  test.each([
     ['selects nobody by default', 7, undefined, null],
     ['selects the tapped player', 7, 'A3', 'A3'],
     ['ignores a tapped player who is out', 6, 'A7', null],

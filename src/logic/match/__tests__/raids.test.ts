@@ -54,31 +54,31 @@ describe.each([
 ])('%s at %i v %i', (_, raiderCount, defenderCount, raid, expectedScore, expectedCourtCounts) => {
   const { state } = playMatch(...reduceCourt('A', raiderCount), ...reduceCourt('B', defenderCount), raid);
 
-  it(`scores ${expectedScore.A}–${expectedScore.B}`, () => {
+  test(`scores ${expectedScore.A}–${expectedScore.B}`, () => {
     expect(getScore(state)).toEqual(expectedScore);
   });
 
-  it(`leaves ${expectedCourtCounts.A} v ${expectedCourtCounts.B} on court`, () => {
+  test(`leaves ${expectedCourtCounts.A} v ${expectedCourtCounts.B} on court`, () => {
     expect(mapTeams((team) => getCourtCount(state.sides[team]))).toEqual(expectedCourtCounts);
   });
 
-  it('passes the turn', () => {
+  test('passes the turn', () => {
     expect(state.raidingTeam).toBe('B');
   });
 });
 
 describe('the out queue', () => {
-  it('takes defenders in the order entered', () => {
+  test('takes defenders in the order entered', () => {
     const match = playMatch(createTouchRaid('A1', ['B5', 'B2', 'B7'], { selfOutIds: ['B2'] }));
     expect(match.state.sides.B.outQueue).toEqual(['B5', 'B2', 'B7']);
   });
 
-  it('revives the earliest-out players first', () => {
+  test('revives the earliest-out players first', () => {
     const match = playMatch(createTouchRaid('A1', ['B5', 'B2', 'B7']), createTouchRaid('B1', ['A1', 'A2']));
     expect(match.state.sides.B.outQueue).toEqual(['B7']);
   });
 
-  it('stores the revived ids on the event', () => {
+  test('stores the revived ids on the event', () => {
     const match = playMatch(...reduceCourt('A', 4), createTouchRaid('A1', ['B1', 'B2']));
     expect(match.events.at(-1)?.revived).toEqual(['A7', 'A6']);
   });
@@ -87,19 +87,19 @@ describe('the out queue', () => {
 describe('a lona', () => {
   const match = playMatch(...reduceCourt('A', 3), ...reduceCourt('B', 1), createTouchRaid('A1', ['B1']));
 
-  it('adds 2 points and 1 to the lona count', () => {
+  test('adds 2 points and 1 to the lona count', () => {
     expect(match.state.sides.A).toMatchObject({ score: 3, lonaCount: 1 });
   });
 
-  it('returns the whole conceding side', () => {
+  test('returns the whole conceding side', () => {
     expect(match.state.sides.B.outQueue).toEqual([]);
   });
 
-  it('revives nobody on the scoring side with its 2 points', () => {
+  test('revives nobody on the scoring side with its 2 points', () => {
     expect(match.state.sides.A.outQueue).toEqual(['A6', 'A5', 'A4']);
   });
 
-  it('is logged as its own event after the raid', () => {
+  test('is logged as its own event after the raid', () => {
     expect(match.events.slice(-2)).toMatchObject([
       { type: 'RAID', seq: 11, pointsA: 1, pointsB: 0 },
       { type: 'LONA', seq: 12, team: 'A', pointsA: 2, pointsB: 0 },
@@ -108,14 +108,14 @@ describe('a lona', () => {
 });
 
 describe('the bonus', () => {
-  it('is refused against 5 defenders', () => {
+  test('is refused against 5 defenders', () => {
     const raid = createTouchRaid('A1', [], { bonus: true });
     expect(getRuleError(playMatch(...reduceCourt('B', 5)), raid)).toEqual({ code: 'BONUS_UNAVAILABLE' });
   });
 });
 
 describe('a successful raid without a point', () => {
-  it('is stored as an empty raid', () => {
+  test('is stored as an empty raid', () => {
     expect(playMatch(createTouchRaid('A1', [])).events).toMatchObject([{ outcome: 'EMPTY' }]);
   });
 });

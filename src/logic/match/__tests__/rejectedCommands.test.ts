@@ -16,7 +16,7 @@ import { createEdit, createSubstitution, getRuleError, reduceCourt, START_TIE_BR
 describe('an impossible command', () => {
   const match = playMatch(...reduceCourt('A', 6), ...reduceCourt('B', 6));
 
-  it.each<[string, RuleError['code'], MatchCommand]>([
+  test.each<[string, RuleError['code'], MatchCommand]>([
     ['a raid out of turn', 'WRONG_RAIDING_TEAM', createEmptyRaid('B1')],
     ['a raid by an out player', 'PLAYER_OUT', createEmptyRaid('A7')],
     ['a raid by a reserve', 'PLAYER_NOT_IN_LINEUP', createEmptyRaid('A8')],
@@ -65,7 +65,7 @@ describe('an impossible command', () => {
     expect(match).toEqual(originalMatch);
   });
 
-  it.each<MatchCommand>([
+  test.each<MatchCommand>([
     createEmptyRaid('A1'),
     { type: 'UNDO' },
     { type: 'START_CLOCK' },
@@ -74,7 +74,7 @@ describe('an impossible command', () => {
     expect(getRuleError(runCommands(match, { type: 'ABANDON' }), command)).toEqual({ code: 'MATCH_ENDED' });
   });
 
-  it.each<MatchCommand>([
+  test.each<MatchCommand>([
     { type: 'START_CLOCK' },
     { type: 'TIMEOUT', team: 'A' },
     { type: 'TURN_CORRECTION', team: 'B' },
@@ -88,16 +88,16 @@ describe('a log of 2,000 events', () => {
   const officialTimeouts = Array<MatchCommand>(1997).fill({ type: 'OFFICIAL_TIMEOUT' });
   const match = playMatch(createEmptyRaid('A1'), ...START_SECOND_HALF, ...officialTimeouts);
 
-  it('refuses another event', () => {
+  test('refuses another event', () => {
     expect(getRuleError(match, createEmptyRaid('B1'))).toEqual({ code: 'EVENT_LIMIT_REACHED' });
   });
 
-  it('can still be corrected by an edit that adds a lona event', () => {
+  test('can still be corrected by an edit that adds a lona event', () => {
     const raid = createTouchRaid('A1', ['B1', 'B2', 'B3', 'B4', 'B5', 'B6', 'B7']);
     expect(runCommands(match, createEdit(match, 0, raid)).events).toHaveLength(2001);
   });
 
-  it.each(['FINISH', 'ABANDON', 'UNDO'] as const)('accepts %s', (type) => {
+  test.each(['FINISH', 'ABANDON', 'UNDO'] as const)('accepts %s', (type) => {
     expect(getRuleError(match, { type })).toBeNull();
   });
 });

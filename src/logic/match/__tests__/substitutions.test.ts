@@ -6,11 +6,11 @@ import { createSubstitution, getRuleError, reduceCourt } from './scenarios';
 describe('a substitution', () => {
   const substitution = createSubstitution('A', 'A6', 'A8');
 
-  it('gives the incoming player the court position', () => {
+  test('gives the incoming player the court position', () => {
     expect(playMatch(substitution).state.sides.A.lineup).toEqual(['A1', 'A2', 'A3', 'A4', 'A5', 'A8', 'A7']);
   });
 
-  it('gives the incoming player the queue position of an out player', () => {
+  test('gives the incoming player the queue position of an out player', () => {
     expect(playMatch(...reduceCourt('A', 4), substitution).state.sides.A.outQueue).toEqual([
       'A7',
       'A8',
@@ -18,28 +18,28 @@ describe('a substitution', () => {
     ]);
   });
 
-  it('makes the outgoing player a reserve', () => {
+  test('makes the outgoing player a reserve', () => {
     const { config, state } = playMatch(substitution);
     expect(getPlayerIdsWithRole(config, state, 'A', 'RESERVE')).toEqual(['A6', 'A9']);
   });
 
-  it('lets a substituted player return', () => {
+  test('lets a substituted player return', () => {
     const match = playMatch(substitution, createSubstitution('A', 'A1', 'A6'));
     expect(getPlayerRole(match.state.sides.A, 'A6')).toBe('COURT');
   });
 
-  it('is refused while the clock runs', () => {
+  test('is refused while the clock runs', () => {
     expect(getRuleError(playMatch({ type: 'START_CLOCK' }), substitution)).toEqual({ code: 'CLOCK_RUNNING' });
   });
 
-  it.each<[string, MatchCommand]>([
+  test.each<[string, MatchCommand]>([
     ['a timeout', { type: 'TIMEOUT', team: 'B' }],
     ['the break', { type: 'PERIOD_END', nextPeriod: 'BREAK' }],
   ])('is accepted during %s', (_, command) => {
     expect(getRuleError(playMatch({ type: 'START_CLOCK' }, command), substitution)).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['is suspended', [createCard('A6', 'YELLOW')], 'PLAYER_SUSPENDED'],
     ['is waiting to be suspended', [...reduceCourt('A', 5), createCard('A6', 'YELLOW')], 'PLAYER_SUSPENDED'],
     ['is sent off', [createCard('A6', 'RED')], 'PLAYER_SENT_OFF'],
@@ -47,7 +47,7 @@ describe('a substitution', () => {
     expect(getRuleError(playMatch(...commands), substitution)).toEqual({ code, playerId: 'A6' });
   });
 
-  it('is accepted once the suspension is served', () => {
+  test('is accepted once the suspension is served', () => {
     const match = playMatch(createCard('A6', 'YELLOW'), {
       type: 'SUSPENSION_END',
       team: 'A',

@@ -18,7 +18,7 @@ const B1_RETURNS: MatchCommand = { type: 'SUSPENSION_END', team: 'B', playerId: 
 describe('a suspension', () => {
   const match = playMatch({ type: 'START_CLOCK' }, createCard('B1', 'YELLOW'));
 
-  it.each([
+  test.each([
     [10_000, 120_000],
     [55_000, 75_000],
     [130_000, 0],
@@ -27,21 +27,21 @@ describe('a suspension', () => {
     expect(getSuspensionRemainingMs(10_000, matchClockMs)).toBe(expectedMs);
   });
 
-  it('continues past 2 minutes until the scorer confirms the return', () => {
+  test('continues past 2 minutes until the scorer confirms the return', () => {
     const { state } = runCommandsAt(300_000, match, createEmptyRaid('A1'));
     expect(isPlayerActive(state.sides.B, 'B1')).toBe(false);
   });
 
-  it.each([120_000, 5_000])('ends when the scorer confirms the return after %i ms', (offsetMs) => {
+  test.each([120_000, 5_000])('ends when the scorer confirms the return after %i ms', (offsetMs) => {
     expect(isPlayerActive(runCommandsAt(offsetMs, match, B1_RETURNS).state.sides.B, 'B1')).toBe(true);
   });
 
-  it('carries over to the next period', () => {
+  test('carries over to the next period', () => {
     const { state } = runCommandsAt(30_000, match, ...START_SECOND_HALF);
     expect(state.sides.B.sanctions.B1).toEqual({ type: 'SUSPENDED', startClockMs: 0 });
   });
 
-  it('restarts from the corrected time when the clock is set back past its start', () => {
+  test('restarts from the corrected time when the clock is set back past its start', () => {
     const { state } = runCommandsAt(300_000, match, createCard('B2', 'YELLOW'), {
       type: 'CLOCK_CORRECTION',
       remainingMs: 1_140_000,
@@ -56,45 +56,45 @@ describe.each([
 ] as const)('a player off the court on a %s card', (color, code) => {
   const card = createCard('B1', color);
 
-  it('cannot raid', () => {
+  test('cannot raid', () => {
     expect(getRuleError(playMatch(card, createEmptyRaid('A1')), createEmptyRaid('B1'))).toEqual({
       code,
       playerId: 'B1',
     });
   });
 
-  it.each([
+  test.each([
     ['tackle', createFailedRaid('A1', { tacklerId: 'B1' })],
     ['be touched', createTouchRaid('A1', ['B1'])],
   ])('cannot %s', (_, raid) => {
     expect(getRuleError(playMatch(card), raid)).toEqual({ code, playerId: 'B1' });
   });
 
-  it('counts toward the 6 defenders of a bonus', () => {
+  test('counts toward the 6 defenders of a bonus', () => {
     expect(isBonusAvailable(playMatch(...reduceCourt('B', 6), card).state)).toBe(true);
   });
 
-  it('counts toward the super-tackle threshold', () => {
+  test('counts toward the super-tackle threshold', () => {
     expect(playLeagueMatch(...reduceCourt('B', 4), card, createFailedRaid('A1')).state.sides.B.score).toBe(1);
   });
 
-  it('concedes a technical point with a lona', () => {
+  test('concedes a technical point with a lona', () => {
     const match = playMatch(...reduceCourt('B', 2), card, createTouchRaid('A1', ['B2']));
     expect(match.state.sides.A).toMatchObject({ score: 4, lonaCount: 1 });
   });
 
-  it('stays off after a lona', () => {
+  test('stays off after a lona', () => {
     const match = playMatch(...reduceCourt('B', 2), card, createTouchRaid('A1', ['B2']));
     expect(getActivePlayerIds(match.state.sides.B)).toEqual(['B2', 'B3', 'B4', 'B5', 'B6', 'B7']);
   });
 
-  it('concedes a lona and a technical point as the last active player', () => {
+  test('concedes a lona and a technical point as the last active player', () => {
     expect(playMatch(...reduceCourt('B', 1), card).state.sides.A).toMatchObject({ score: 3, lonaCount: 1 });
   });
 });
 
 describe('a lona', () => {
-  it.each([
+  test.each([
     ['a suspension that it starts', createCard('B7', 'YELLOW')],
     ['a sent-off reserve', createCard('B8', 'RED')],
   ])('carries no technical point for %s', (_, card) => {
@@ -109,25 +109,26 @@ describe('a side with every player suspended', () => {
     ...['B1', 'B2', 'B3', 'B4', 'B5', 'B6', 'B7'].map((playerId) => createCard(playerId, 'YELLOW')),
   );
 
-  it('disables raids', () => {
+  test('disables raids', () => {
     expect(getRuleError(match, createEmptyRaid('A1'))).toEqual({ code: 'NO_ACTIVE_PLAYERS' });
   });
 
-  it('enables raids when a player returns', () => {
+  test('enables raids when a player returns', () => {
     expect(getRuleError(runCommands(match, B1_RETURNS), createEmptyRaid('A1'))).toBeNull();
   });
 
-  it('concedes no second lona on a later event', () => {
+  test('concedes no second lona on a later event', () => {
     expect(runCommands(match, { type: 'OFFICIAL_TIMEOUT' }).state.sides.A).toMatchObject({
       score: 9,
       lonaCount: 1,
     });
   });
 
-  it.each<MatchCommand>([{ type: 'UNDO' }, { type: 'PERIOD_END', nextPeriod: 'BREAK' }, { type: 'ABANDON' }])(
-    'still accepts $type',
-    (command) => {
-      expect(getRuleError(match, command)).toBeNull();
-    },
-  );
+  test.each<MatchCommand>([
+    { type: 'UNDO' },
+    { type: 'PERIOD_END', nextPeriod: 'BREAK' },
+    { type: 'ABANDON' },
+  ])('still accepts $type', (command) => {
+    expect(getRuleError(match, command)).toBeNull();
+  });
 });

@@ -29,14 +29,14 @@ function getStageAfter(...commands: MatchCommand[]): TieBreakStage | null {
 }
 
 describe('the tie-break', () => {
-  it('needs level scores', () => {
+  test('needs level scores', () => {
     const match = playMatch(createFailedRaid('A1'), ...START_SECOND_HALF);
     expect(getRuleError(match, { type: 'PERIOD_END', nextPeriod: 'TIE_BREAK' })).toEqual({
       code: 'SCORES_NOT_LEVEL',
     });
   });
 
-  it('returns everyone except suspended and sent-off players', () => {
+  test('returns everyone except suspended and sent-off players', () => {
     const match = playMatch(
       ...reduceCourt('B', 4),
       createCard('B1', 'YELLOW'),
@@ -47,7 +47,7 @@ describe('the tie-break', () => {
     expect(getActivePlayerIds(match.state.sides.B)).toEqual(['B3', 'B4', 'B5', 'B6']);
   });
 
-  it('scores seven touches without an out or a lona', () => {
+  test('scores seven touches without an out or a lona', () => {
     const { state } = playMatch(
       ...START_TIE_BREAK,
       createTouchRaid('A1', ['B1', 'B2', 'B3', 'B4', 'B5', 'B6', 'B7']),
@@ -62,16 +62,16 @@ describe('the tie-break', () => {
     const cards = ['B4', 'B5', 'B6', 'B7'].map((playerId) => createCard(playerId, 'RED'));
     const match = playLeagueMatch(...cards, ...START_TIE_BREAK);
 
-    it('has no super tackle', () => {
+    test('has no super tackle', () => {
       expect(runCommands(match, createFailedRaid('A1')).state.tieBreak?.score).toEqual({ A: 0, B: 1 });
     });
 
-    it('allows the bonus', () => {
+    test('allows the bonus', () => {
       expect(isBonusAvailable(match.state)).toBe(true);
     });
   });
 
-  it.each<MatchCommand>([
+  test.each<MatchCommand>([
     createTouchRaid('A1', ['B1']),
     { type: 'TECHNICAL_POINT', team: 'A' },
     createCard('B1', 'YELLOW', true),
@@ -82,44 +82,44 @@ describe('the tie-break', () => {
     });
   });
 
-  it('finishes as a tie while undecided', () => {
+  test('finishes as a tie while undecided', () => {
     const match = playMatch(...START_TIE_BREAK, createTouchRaid('A1', ['B1']), { type: 'FINISH' });
     expect(getWinningTeam(getMatchOverview(match))).toBeNull();
   });
 });
 
 describe('five raids', () => {
-  it('concede 1 point for an empty raid', () => {
+  test('concede 1 point for an empty raid', () => {
     expect(playMatch(...START_TIE_BREAK, createEmptyRaid('A1')).state.tieBreak?.score).toEqual({
       A: 0,
       B: 1,
     });
   });
 
-  it('alternate between the teams', () => {
+  test('alternate between the teams', () => {
     expect(getRuleError(playMatch(...START_TIE_BREAK, createEmptyRaid('A1')), createEmptyRaid('A2'))).toEqual(
       { code: 'WRONG_RAIDING_TEAM' },
     );
   });
 
-  it('refuse a repeated raider while another is eligible', () => {
+  test('refuse a repeated raider while another is eligible', () => {
     expect(
       getRuleError(playMatch(...START_TIE_BREAK, ...createEmptyRaids(2)), createEmptyRaid('A1')),
     ).toEqual({ code: 'RAIDER_REPEATED', playerId: 'A1' });
   });
 
-  it('accept a repeated raider when no other is eligible', () => {
+  test('accept a repeated raider when no other is eligible', () => {
     const cards = ['A3', 'A4', 'A5', 'A6', 'A7'].map((playerId) => createCard(playerId, 'RED'));
     expect(
       getEligibleRaiderIds(playMatch(...cards, ...START_TIE_BREAK, ...createEmptyRaids(4)).state),
     ).toEqual(['A1', 'A2']);
   });
 
-  it('are undecided until the tenth raid', () => {
+  test('are undecided until the tenth raid', () => {
     expect(getStageAfter(...START_TIE_BREAK, ...createEmptyRaids(9))).toEqual({ type: 'FIVE_RAIDS' });
   });
 
-  it('are won by the team with more points', () => {
+  test('are won by the team with more points', () => {
     expect(getMatchOverview(playMatch(...HAWKS_WIN_FIVE_RAIDS)).tieBreak).toEqual({
       winner: 'B',
       method: 'FIVE_RAIDS',
@@ -127,7 +127,7 @@ describe('five raids', () => {
     });
   });
 
-  it('accept no raid once decided', () => {
+  test('accept no raid once decided', () => {
     expect(getRuleError(playMatch(...HAWKS_WIN_FIVE_RAIDS), createEmptyRaid('A6'))).toEqual({
       code: 'TIE_BREAK_DECIDED',
     });
@@ -138,21 +138,21 @@ describe('the golden raid', () => {
   const hawksWinToss: MatchCommand[] = [...LEVEL_FIVE_RAIDS, { type: 'TOSS', team: 'B' }];
   const twoEmptyRaids = [createEmptyRaid('B1'), createEmptyRaid('A1')];
 
-  it('needs a toss first', () => {
+  test('needs a toss first', () => {
     expect(getRuleError(playMatch(...LEVEL_FIVE_RAIDS), createEmptyRaid('A6'))).toEqual({
       code: 'TOSS_REQUIRED',
     });
   });
 
-  it('is taken by the winner of the toss', () => {
+  test('is taken by the winner of the toss', () => {
     expect(playMatch(...hawksWinToss).state.raidingTeam).toBe('B');
   });
 
-  it('scores nothing when empty', () => {
+  test('scores nothing when empty', () => {
     expect(playMatch(...hawksWinToss, createEmptyRaid('B1')).state.tieBreak?.score).toEqual({ A: 5, B: 5 });
   });
 
-  it.each([
+  test.each([
     ['a touch', 'B', [createTouchRaid('B1', ['A1'])]],
     ['a tackle', 'A', [createFailedRaid('B1')]],
     ['a touch in the second raid', 'A', [createEmptyRaid('B1'), createTouchRaid('A1', ['B1'])]],
@@ -164,17 +164,17 @@ describe('the golden raid', () => {
     });
   });
 
-  it('passes to the other team when it scores 1–1', () => {
+  test('passes to the other team when it scores 1–1', () => {
     expect(canTeamRaid(playMatch(...hawksWinToss, createFailedRaid('B1', { bonus: true })).state, 'A')).toBe(
       true,
     );
   });
 
-  it('leads to a final toss when both raids leave the scores level', () => {
+  test('leads to a final toss when both raids leave the scores level', () => {
     expect(getStageAfter(...hawksWinToss, ...twoEmptyRaids)).toEqual({ type: 'FINAL_TOSS' });
   });
 
-  it('gives the match to the winner of the final toss', () => {
+  test('gives the match to the winner of the final toss', () => {
     expect(getStageAfter(...hawksWinToss, ...twoEmptyRaids, { type: 'TOSS', team: 'A' })).toEqual({
       type: 'DECIDED',
       winner: 'A',

@@ -11,33 +11,33 @@ const COMPLETED_TIMEOUT: MatchCommand[] = [TIMEOUT_FOR_A, { type: 'END_TIMEOUT' 
 describe('a team timeout', () => {
   const match = runCommandsAt(10_000, playMatch({ type: 'START_CLOCK' }), TIMEOUT_FOR_A);
 
-  it('pauses the clock', () => {
+  test('pauses the clock', () => {
     expect(getRemainingMs(match, START_EPOCH_MS + 25_000)).toBe(1_190_000);
   });
 
-  it('counts 30 seconds down from a stored timestamp', () => {
+  test('counts 30 seconds down from a stored timestamp', () => {
     expect(getTimeoutRemainingMs(match.progress.activeTimeout!, START_EPOCH_MS + 22_000)).toBe(18_000);
   });
 
-  it('uses the allowance of that team only', () => {
+  test('uses the allowance of that team only', () => {
     expect(mapTeams((team) => getRemainingTimeoutCount(match.state, team))).toEqual({ A: 1, B: 2 });
   });
 
-  it('restarts on Resume a clock that was running', () => {
+  test('restarts on Resume a clock that was running', () => {
     expect(runCommandsAt(20_000, match, { type: 'END_TIMEOUT' }).progress).toMatchObject({
       activeTimeout: null,
       periodStartEpochMs: START_EPOCH_MS + 20_000,
     });
   });
 
-  it('leaves paused on Resume a clock that was paused', () => {
+  test('leaves paused on Resume a clock that was paused', () => {
     expect(playMatch(...COMPLETED_TIMEOUT).progress).toMatchObject({
       activeTimeout: null,
       periodStartEpochMs: null,
     });
   });
 
-  it('ends on Resume after the clock was set to 0:00', () => {
+  test('ends on Resume after the clock was set to 0:00', () => {
     const { progress } = runCommandsAt(
       20_000,
       match,
@@ -47,25 +47,25 @@ describe('a team timeout', () => {
     expect(progress).toMatchObject({ activeTimeout: null, periodStartEpochMs: null });
   });
 
-  it('ends at zero with the clock still paused', () => {
+  test('ends at zero with the clock still paused', () => {
     const { progress } = runCommandsAt(40_000, match, { type: 'SYNCHRONIZE_CLOCK' });
     expect(progress).toMatchObject({ activeTimeout: null, periodStartEpochMs: null });
   });
 
-  it('cannot start during another', () => {
+  test('cannot start during another', () => {
     expect(getRuleError(match, { type: 'TIMEOUT', team: 'B' }, 20_000)).toEqual({ code: 'TIMEOUT_ACTIVE' });
   });
 });
 
 describe('the timeout allowance', () => {
-  it.each([
+  test.each([
     ['2 in a half', [...COMPLETED_TIMEOUT, ...COMPLETED_TIMEOUT]],
     ['1 in an overtime period', [...START_OVERTIME, ...COMPLETED_TIMEOUT]],
   ])('is exhausted after %s', (_, commands) => {
     expect(getRuleError(playMatch(...commands), TIMEOUT_FOR_A)).toEqual({ code: 'NO_TIMEOUTS_LEFT' });
   });
 
-  it('is 2 again in the second half', () => {
+  test('is 2 again in the second half', () => {
     expect(getRemainingTimeoutCount(playMatch(...COMPLETED_TIMEOUT, ...START_SECOND_HALF).state, 'A')).toBe(
       2,
     );
@@ -75,11 +75,11 @@ describe('the timeout allowance', () => {
 describe('an official timeout', () => {
   const match = playMatch({ type: 'START_CLOCK' }, { type: 'OFFICIAL_TIMEOUT' });
 
-  it('pauses the clock without a countdown', () => {
+  test('pauses the clock without a countdown', () => {
     expect(match.progress).toMatchObject({ activeTimeout: null, periodStartEpochMs: null });
   });
 
-  it('uses no allowance', () => {
+  test('uses no allowance', () => {
     expect(mapTeams((team) => getRemainingTimeoutCount(match.state, team))).toEqual({ A: 2, B: 2 });
   });
 });

@@ -8,20 +8,20 @@ const KNOWN_PLAYERS: PlayerDraft[] = [
 ];
 
 describe('createPastedSquad', () => {
-  it('makes the first seven players starters', () => {
+  test('makes the first seven players starters', () => {
     const players = Array.from({ length: 8 }, (_, jersey) => ({ name: '', jersey }));
     expect(createPastedSquad(players, [], () => 'new').filter(({ starter }) => !starter)).toMatchObject([
       { jersey: '7' },
     ]);
   });
 
-  it('pads a short list to seven players', () => {
+  test('pads a short list to seven players', () => {
     expect(
       createPastedSquad([{ name: 'Dev', jersey: 0 }], [], () => 'new').map(({ jersey }) => jersey),
     ).toEqual(['0', '', '', '', '', '', '']);
   });
 
-  it.each([
+  test.each([
     ['matches a known player by name in any case', [{ name: 'ARJUN', jersey: 12 }], ['arjun']],
     ['matches by jersey when the name is new', [{ name: 'Arjun K', jersey: 7 }], ['arjun']],
     [

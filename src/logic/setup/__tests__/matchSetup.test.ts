@@ -14,7 +14,7 @@ function resolveTigersSquad(changes: Record<number, Partial<PlayerDraft>>) {
 }
 
 describe('resolveMatchSetup', () => {
-  it.each([
+  test.each([
     ['MEN_INTL', { halfSec: 1200, breakSec: 300, overtimeSec: 300, overtimePeriodCount: 2 }],
     ['WOMEN_INTL', { halfSec: 900, breakSec: 300, overtimeSec: 300, overtimePeriodCount: 2 }],
     ['AMATEUR', { halfSec: 480, breakSec: 0, overtimeSec: 240, overtimePeriodCount: 1 }],
@@ -28,7 +28,7 @@ describe('resolveMatchSetup', () => {
     expect(resolveSetup(createSetup({ options })).config).toMatchObject(expectedTimings);
   });
 
-  it('defaults to team A raiding first with both league rules off', () => {
+  test('defaults to team A raiding first with both league rules off', () => {
     expect(resolveSetup(createSetup()).config).toMatchObject({
       firstRaider: 'A',
       superTackleEnabled: false,
@@ -36,7 +36,7 @@ describe('resolveMatchSetup', () => {
     });
   });
 
-  it('fields seven auto-named players for a new team', () => {
+  test('fields seven auto-named players for a new team', () => {
     expect(getSquad(resolveSetup(createSetup()).config, 'B').map(({ label }) => label)).toEqual([
       'B1',
       'B2',
@@ -48,7 +48,7 @@ describe('resolveMatchSetup', () => {
     ]);
   });
 
-  it('saves a new team with a trimmed name and without its auto-named players', () => {
+  test('saves a new team with a trimmed name and without its auto-named players', () => {
     expect(resolveSetup(createSetup({ teamNames: { A: 'Tigers', B: ' Lake  Boys ' } })).teams.B).toEqual({
       id: 'new',
       name: 'Lake Boys',
@@ -56,28 +56,28 @@ describe('resolveMatchSetup', () => {
     });
   });
 
-  it('uses the saved team whose name differs only in case or spacing', () => {
+  test('uses the saved team whose name differs only in case or spacing', () => {
     expect(resolveSetup(createSetup({ teamNames: { A: ' TIGERS ', B: 'Hawks' } })).teams.A).toEqual(
       TEST_TEAMS.A,
     );
   });
 
-  it('keeps the saved id of a renamed player', () => {
+  test('keeps the saved id of a renamed player', () => {
     expect(resolveTigersSquad({ 0: { name: 'Arjun' } }).config.players[0]).toMatchObject({
       label: 'Arjun',
       savedPlayerId: 'saved-A1',
     });
   });
 
-  it('keeps the saved id of a player who was removed and typed again', () => {
+  test('keeps the saved id of a player who was removed and typed again', () => {
     expect(resolveTigersSquad({ 0: { id: 'retyped' } }).teams.A.players[0]?.id).toBe('saved-A1');
   });
 
-  it('labels a player without a name by jersey', () => {
+  test('labels a player without a name by jersey', () => {
     expect(resolveTigersSquad({ 0: { name: '', jersey: '0' } }).config.players[0]?.label).toBe('#0');
   });
 
-  it('auto-names a blank row', () => {
+  test('auto-names a blank row', () => {
     expect(resolveTigersSquad({ 2: { name: ' ' } }).config.players[2]).toMatchObject({
       label: 'A3',
       savedPlayerId: null,
@@ -92,21 +92,21 @@ describe('createRematchSetup', () => {
     2: { name: '' },
   });
 
-  it('repeats the format and the league rules', () => {
+  test('repeats the format and the league rules', () => {
     const options = createAmateurOptions({ halfMinutes: '8', overtimeMinutes: '4', doOrDieEnabled: true });
     expect(
       createRematchSetup(resolveSetup(createSetup({ options })).config, [], () => 'new').options,
     ).toEqual(options);
   });
 
-  it('uses the current name and squad of a renamed team', () => {
+  test('uses the current name and squad of a renamed team', () => {
     expect(createRematchSetup(config, [{ ...TEST_TEAMS.A, name: 'Royals' }], () => 'new')).toMatchObject({
       teamNames: { A: 'Royals' },
       editedSquads: { A: null },
     });
   });
 
-  it('rebuilds the squad of a deleted team from the match', () => {
+  test('rebuilds the squad of a deleted team from the match', () => {
     expect(createRematchSetup(config, [], () => 'new').editedSquads.A?.slice(0, 3)).toMatchObject([
       { name: 'Arjun', jersey: '' },
       { name: '', jersey: '4' },
@@ -114,7 +114,7 @@ describe('createRematchSetup', () => {
     ]);
   });
 
-  it('keeps the squad of a team that was deleted and created again', () => {
+  test('keeps the squad of a team that was deleted and created again', () => {
     const recreatedTeam = { ...TEST_TEAMS.B, id: 'tigers-2', name: 'Tigers' };
     const setup = createRematchSetup(config, [recreatedTeam], () => 'new');
     expect(resolveSetup(setup, [recreatedTeam]).teams.A).toEqual(recreatedTeam);

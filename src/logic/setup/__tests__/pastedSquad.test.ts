@@ -10,7 +10,7 @@ const ARJUN = { name: 'Arjun', jersey: 7 };
 const KIRAN = { name: 'Kiran', jersey: 3 };
 
 describe('one line', () => {
-  it.each([
+  test.each([
     '7 Arjun',
     'Arjun - 7',
     '#7 Arjun',
@@ -51,7 +51,7 @@ describe('one line', () => {
     expect(parseLines(line)).toEqual({ players: [ARJUN], rejectedLines: [] });
   });
 
-  it.each([
+  test.each([
     ['Arjun Kumar', 'Arjun Kumar', null],
     ['12', '', 12],
     ['0 Dev', 'Dev', 0],
@@ -73,7 +73,7 @@ describe('one line', () => {
     expect(parseLines(line).players).toEqual([{ name, jersey }]);
   });
 
-  it.each([
+  test.each([
     ['*Subs:*', 'looks like a heading'],
     ['🏆 Tigers squad 🏆', 'looks like a heading'],
     ['Tigers vs Hawks', 'looks like a heading'],
@@ -100,7 +100,7 @@ describe('one line', () => {
 });
 
 describe('a list', () => {
-  it.each([
+  test.each([
     ['CRLF and blank rows', ['7 Arjun\r', '\r', ',,\r', '\t\r', '3 Kiran\r']],
     ['list positions', ['1. Arjun - 7', '2. Kiran - 3']],
     ['list positions that restart', ['1) Arjun 7', 'Subs:', '1) Kiran 3']],
@@ -117,7 +117,7 @@ describe('a list', () => {
     expect(parseLines(...lines).players).toEqual([ARJUN, KIRAN]);
   });
 
-  it.each([
+  test.each([
     ['a list position', ['1. Arjun 7', '2. Kiran']],
     ['a serial number', ['S.No\tName', '1\tArjun', '2\tKiran']],
     ['an age', ['Name,Age', 'Arjun,19', 'Kiran,21']],
@@ -125,44 +125,44 @@ describe('a list', () => {
     expect(parseLines(...lines).players[1]).toEqual({ name: 'Kiran', jersey: null });
   });
 
-  it('accepts a gap in the list positions', () => {
+  test('accepts a gap in the list positions', () => {
     expect(parseLines('1. Arjun 7', '2. Kiran 3', '4. Dev 9').players[2]).toEqual({ name: 'Dev', jersey: 9 });
   });
 
-  it('keeps consecutive jerseys when only one line has a second number', () => {
+  test('keeps consecutive jerseys when only one line has a second number', () => {
     expect(parseLines('1 Arjun', '2 Dev 9876543210', '3 Kiran')).toMatchObject({
       players: [{ jersey: 1 }, { jersey: 3 }],
       rejectedLines: [{ lineNumber: 2 }],
     });
   });
 
-  it('reads keycap emoji as numbers', () => {
+  test('reads keycap emoji as numbers', () => {
     expect(parseLines('🔟 Arjun', '1️⃣1️⃣ Kiran').players).toMatchObject([{ jersey: 10 }, { jersey: 11 }]);
   });
 
-  it('joins first-name and last-name columns', () => {
+  test('joins first-name and last-name columns', () => {
     expect(parseLines('First name,Last name,Jersey', 'Arjun,Kumar,7').players).toEqual([
       { name: 'Arjun Kumar', jersey: 7 },
     ]);
   });
 
-  it('rejects a row with more cells than the header', () => {
+  test('rejects a row with more cells than the header', () => {
     expect(parseLines('Name,Jersey', 'Kumar,Arjun,7').rejectedLines[1]?.reason).toBe('has several names');
   });
 
-  it('names a rejected line by its number and text', () => {
+  test('names a rejected line by its number and text', () => {
     expect(parseLines('7 Arjun', '', '7\tKiran').rejectedLines).toEqual([
       { lineNumber: 3, text: '7 Kiran', reason: 'repeats jersey 7' },
     ]);
   });
 
-  it('rejects the thirteenth player', () => {
+  test('rejects the thirteenth player', () => {
     expect(parseLines(...Array<string>(13).fill('Arjun')).rejectedLines).toEqual([
       { lineNumber: 13, text: 'Arjun', reason: 'is past the limit of 12 players' },
     ]);
   });
 
-  it('is refused whole when it exceeds 5,000 characters', () => {
+  test('is refused whole when it exceeds 5,000 characters', () => {
     expect(parsePastedSquad('x'.repeat(5001))).toEqual({
       ok: false,
       error: 'That is over 5,000 characters. Paste only the squad',

@@ -4,15 +4,15 @@ import { appendPlayer, validateSquad } from '../squadDraft';
 import { createAmateurOptions, createSetup, editTigersSquad } from './setupBuilders';
 
 describe('team names', () => {
-  it('are enough to start', () => {
+  test('are enough to start', () => {
     expect(validateMatchSetup(createSetup()).summary).toBeUndefined();
   });
 
-  it.each(['x'.repeat(30), 'कि'.repeat(30), 'தமிழ் தலைவாஸ்', 'ببرها'])('accept %s', (name) => {
+  test.each(['x'.repeat(30), 'कि'.repeat(30), 'தமிழ் தலைவாஸ்', 'ببرها'])('accept %s', (name) => {
     expect(validateMatchSetup(createSetup({ teamNames: { A: 'Tigers', B: name } })).summary).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     ['', 'Enter a team name', 'Enter both team names to start'],
     [' \u200B\u200D', 'Enter a team name', 'Enter both team names to start'],
     [' tigers ', 'The two teams need different names', 'Fix the team names to start'],
@@ -35,26 +35,26 @@ describe('amateur lengths', () => {
     ['breakMinutes', ['0', '15'], ['-1', '16'], 'Fix the break length to start'],
     ['overtimeMinutes', ['1', '10'], ['0', '11'], 'Fix the overtime length to start'],
   ])('%s', (field, validValues, invalidValues, expectedSummary) => {
-    it.each(validValues)('accepts %j', (value) => {
+    test.each(validValues)('accepts %j', (value) => {
       expect(getSummary({ [field]: value })).toBeUndefined();
     });
 
-    it.each(invalidValues)('refuses %j', (value) => {
+    test.each(invalidValues)('refuses %j', (value) => {
       expect(getSummary({ [field]: value })).toBe(expectedSummary);
     });
   });
 
-  it('ignore the overtime length while overtime is off', () => {
+  test('ignore the overtime length while overtime is off', () => {
     expect(getSummary({ overtimeEnabled: false, overtimeMinutes: '' })).toBeUndefined();
   });
 
-  it('are ignored in an international format', () => {
+  test('are ignored in an international format', () => {
     expect(getSummary({ format: 'MEN_INTL', halfMinutes: '0' })).toBeUndefined();
   });
 });
 
 describe('a squad', () => {
-  it.each([
+  test.each([
     ['Add 1 more player', editTigersSquad().slice(0, 6)],
     ['A squad has at most 12 players', ['10', '11', '12', '13'].reduce(appendPlayer, editTigersSquad())],
     ['Pick 1 more starter', editTigersSquad({ 0: { starter: false } })],
@@ -69,7 +69,7 @@ describe('a squad', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['jerseys 0 and 999', editTigersSquad({ 0: { jersey: '0' }, 1: { jersey: '999' } })],
     ['a blank row', editTigersSquad({ 0: { name: '' } })],
     ['12 players', ['10', '11', '12'].reduce(appendPlayer, editTigersSquad())],

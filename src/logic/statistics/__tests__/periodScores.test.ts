@@ -14,17 +14,17 @@ function listPeriodPoints(match: Match) {
 }
 
 describe('getHalfTimeScore', () => {
-  it('is null during the first half', () => {
+  test('is null during the first half', () => {
     expect(getHalfTimeScore(playMatch(createFailedRaid('A1')))).toBeNull();
   });
 
-  it('is the score when the first half ended', () => {
+  test('is the score when the first half ended', () => {
     expect(getHalfTimeScore(breakMatch)).toEqual({ A: 1, B: 0 });
   });
 });
 
 describe('getPeriodScores', () => {
-  it('lists the points of each playing period', () => {
+  test('lists the points of each playing period', () => {
     const match = playMatch(
       createFailedRaid('A1', { bonus: true }),
       ...START_OVERTIME,
@@ -37,21 +37,21 @@ describe('getPeriodScores', () => {
     ]);
   });
 
-  it('counts a point awarded in the break toward the second half', () => {
+  test('counts a point awarded in the break toward the second half', () => {
     expect(listPeriodPoints(runCommands(breakMatch, { type: 'PERIOD_END', nextPeriod: 'H2' }))).toEqual([
       ['H1', 1, 0],
       ['H2', 0, 1],
     ]);
   });
 
-  it('lists the break when the match was abandoned in it', () => {
+  test('lists the break when the match was abandoned in it', () => {
     expect(listPeriodPoints(runCommands(breakMatch, { type: 'ABANDON' }))).toEqual([
       ['H1', 1, 0],
       ['BREAK', 0, 1],
     ]);
   });
 
-  it('omits the tie-break', () => {
+  test('omits the tie-break', () => {
     expect(listPeriodPoints(playMatch(...HAWKS_WIN_FIVE_RAIDS))).toEqual([
       ['H1', 0, 0],
       ['H2', 0, 0],

@@ -15,7 +15,7 @@ function getScorerPoints(match: Match): Record<string, number> {
 }
 
 describe('player statistics', () => {
-  it('credit a raider with touches and the bonus, but not self-outs or the lona', () => {
+  test('credit a raider with touches and the bonus, but not self-outs or the lona', () => {
     const raid = createTouchRaid('A1', ['B1', 'B2', 'B3', 'B4', 'B5', 'B6', 'B7'], {
       selfOutIds: ['B7'],
       bonus: true,
@@ -23,17 +23,17 @@ describe('player statistics', () => {
     expect(getScorerPoints(playMatch(raid))).toEqual({ A1: 7 });
   });
 
-  it('credit the tackler with both points of a super tackle', () => {
+  test('credit the tackler with both points of a super tackle', () => {
     expect(
       getScorerPoints(playLeagueMatch(...reduceCourt('B', 3), createFailedRaid('A1', { tacklerId: 'B2' }))),
     ).toEqual({ B2: 2 });
   });
 
-  it('credit nobody with a tackle that names no tackler', () => {
+  test('credit nobody with a tackle that names no tackler', () => {
     expect(getScorerPoints(playMatch(createFailedRaid('A1')))).toEqual({});
   });
 
-  it('list a reserve only after a substitution', () => {
+  test('list a reserve only after a substitution', () => {
     const players = calculatePlayerStatistics(playMatch(createSubstitution('A', 'A1', 'A9'))).map(
       ({ player }) => player,
     );
@@ -42,14 +42,14 @@ describe('player statistics', () => {
 });
 
 describe('milestones', () => {
-  it.each([
+  test.each([
     [{ raidPoints: 7, bonusPoints: 3 }, true],
     [{ raidPoints: 9, tacklePoints: 4 }, false],
   ])('Super 10 for %j is %s', (figures, expected) => {
     expect(hasSuper10({ ...ZERO_FIGURES, ...figures })).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [5, true],
     [4, false],
   ])('High 5 for %i tackle points is %s', (tacklePoints, expected) => {
@@ -58,13 +58,13 @@ describe('milestones', () => {
 });
 
 describe('getMatchHighlights', () => {
-  it('names every player who shares the highest total', () => {
+  test('names every player who shares the highest total', () => {
     expect(
       getMatchHighlights(playMatch(createTouchRaid('A1', ['B7']), createTouchRaid('B2', ['A7']))),
     ).toEqual([{ label: 'Top raider', playerNames: 'A1 and B2', points: 1 }]);
   });
 
-  it('is empty when nobody scored', () => {
+  test('is empty when nobody scored', () => {
     expect(getMatchHighlights(playMatch())).toEqual([]);
   });
 });

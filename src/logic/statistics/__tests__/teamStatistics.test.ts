@@ -19,7 +19,7 @@ import { getComparisonRows } from '../teamComparison';
 import { calculateTeamStatistics, type TeamStatistics } from '../teamStatistics';
 
 describe('calculateTeamStatistics', () => {
-  it.each<[string, MatchCommand[], Team, Partial<TeamStatistics>]>([
+  test.each<[string, MatchCommand[], Team, Partial<TeamStatistics>]>([
     [
       'counts touches as raid points, without the bonus',
       [createTouchRaid('A1', ['B1', 'B2'], { bonus: true })],
@@ -130,7 +130,7 @@ describe('getComparisonRows', () => {
     return getComparisonRows(match).find((row) => row.label === label)?.texts;
   }
 
-  it('excludes empty raids from the success rate', () => {
+  test('excludes empty raids from the success rate', () => {
     const match = playMatch(
       ...createEmptyRaids(2),
       createTouchRaid('A1', ['B7']),
@@ -140,15 +140,15 @@ describe('getComparisonRows', () => {
     expect(getRowTexts(match, 'Raid success rate')).toEqual({ A: '50%', B: '0%' });
   });
 
-  it('shows a dash for the success rate when no raid was decided', () => {
+  test('shows a dash for the success rate when no raid was decided', () => {
     expect(getRowTexts(playMatch(createEmptyRaid('A1')), 'Raid success rate')).toEqual({ A: '—', B: '—' });
   });
 
-  it('omits Extras when both teams have none', () => {
+  test('omits Extras when both teams have none', () => {
     expect(getRowTexts(playMatch(), 'Extras')).toBeUndefined();
   });
 
-  it('shows Extras when either team has one', () => {
+  test('shows Extras when either team has one', () => {
     expect(getRowTexts(playMatch({ type: 'TECHNICAL_POINT', team: 'B' }), 'Extras')).toEqual({
       A: '0',
       B: '1',

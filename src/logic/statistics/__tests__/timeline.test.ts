@@ -12,7 +12,7 @@ import { calculateTimeline } from '../timeline';
 describe('calculateTimeline', () => {
   const timedMatch = runCommandsAt(90_000, playMatch({ type: 'START_CLOCK' }), createTouchRaid('A1', ['B7']));
 
-  it('plots each score change at its match minute', () => {
+  test('plots each score change at its match minute', () => {
     const match = runCommandsAt(180_000, timedMatch, createEmptyRaid('B1'), createFailedRaid('A1'));
     expect(calculateTimeline(match)).toMatchObject({
       unit: 'MINUTE',
@@ -24,22 +24,22 @@ describe('calculateTimeline', () => {
     });
   });
 
-  it('extends to the time played after the last point', () => {
+  test('extends to the time played after the last point', () => {
     expect(calculateTimeline(runCommandsAt(600_000, timedMatch, { type: 'ABANDON' })).endPosition).toBe(10);
   });
 
-  it('marks half time once', () => {
+  test('marks half time once', () => {
     expect(
       calculateTimeline(runCommandsAt(1_200_000, timedMatch, ...START_SECOND_HALF)).periodBoundaries,
     ).toEqual([20]);
   });
 
-  it('marks a lona at the score that includes it', () => {
+  test('marks a lona at the score that includes it', () => {
     const match = runCommandsAt(120_000, timedMatch, ...reduceCourt('A', 1), createTouchRaid('B1', ['A1']));
     expect(calculateTimeline(match).lonas).toEqual([{ team: 'B', position: 2, score: { A: 1, B: 3 } }]);
   });
 
-  it('never moves backwards after the clock is set back', () => {
+  test('never moves backwards after the clock is set back', () => {
     const match = runCommandsAt(
       90_000,
       timedMatch,
@@ -49,7 +49,7 @@ describe('calculateTimeline', () => {
     expect(calculateTimeline(match).points.map(({ position }) => position)).toEqual([0, 1.5, 1.5]);
   });
 
-  it('counts raids when the clock was never started', () => {
+  test('counts raids when the clock was never started', () => {
     expect(calculateTimeline(playMatch(...createEmptyRaids(2), createFailedRaid('A1')))).toMatchObject({
       unit: 'RAID',
       endPosition: 3,
@@ -57,11 +57,11 @@ describe('calculateTimeline', () => {
     });
   });
 
-  it('has an axis of non-zero length without any raid', () => {
+  test('has an axis of non-zero length without any raid', () => {
     expect(calculateTimeline(playMatch()).endPosition).toBe(1);
   });
 
-  it('excludes the tie-break', () => {
+  test('excludes the tie-break', () => {
     expect(calculateTimeline(playMatch(...HAWKS_WIN_FIVE_RAIDS)).points).toHaveLength(1);
   });
 });

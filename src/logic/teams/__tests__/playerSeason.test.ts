@@ -32,30 +32,30 @@ function calculateTigersSeasons(players: SavedPlayer[], matches: Match[] = MATCH
 }
 
 describe('calculatePlayerSeasons', () => {
-  it('lists the top scorer first, with totals over all matches', () => {
+  test('lists the top scorer first, with totals over all matches', () => {
     expect(calculateTigersSeasons(TEST_TEAMS.A.players)[0]).toMatchObject({
       playerId: 'saved-A2',
       totals: { raidCount: 2, successfulRaidCount: 1, raidPoints: 2, bonusPoints: 1 },
     });
   });
 
-  it('counts an appearance for starters but not for unused reserves', () => {
+  test('counts an appearance for starters but not for unused reserves', () => {
     expect(calculateTigersSeasons(TEST_TEAMS.A.players).map(({ appearances }) => appearances.length)).toEqual(
       [2, 2, 2, 2, 2, 2, 2, 0, 0],
     );
   });
 
-  it('keeps the totals of a renamed player', () => {
+  test('keeps the totals of a renamed player', () => {
     expect(
       calculateTigersSeasons([{ id: 'saved-A2', name: 'Arjun', jersey: 7, starter: true }])[0],
     ).toMatchObject({ label: 'Arjun', isInSquad: true, totals: { raidCount: 2 } });
   });
 
-  it('keeps a player who has left the squad', () => {
+  test('keeps a player who has left the squad', () => {
     expect(calculateTigersSeasons([])[0]).toMatchObject({ label: 'A2', isInSquad: false });
   });
 
-  it('omits auto-named players', () => {
+  test('omits auto-named players', () => {
     const players = playMatch().config.players.map((player) => ({ ...player, savedPlayerId: null }));
     const match = runCommands(createTestMatch({ players }), ...FINISH_FROM_FIRST_HALF);
     expect(calculateTigersSeasons([{ id: 'blank', name: '', jersey: null, starter: true }], [match])).toEqual(
@@ -63,7 +63,7 @@ describe('calculatePlayerSeasons', () => {
     );
   });
 
-  it('omits abandoned matches', () => {
+  test('omits abandoned matches', () => {
     expect(
       calculateTigersSeasons([], [playMatch(createTouchRaid('A1', ['B1']), { type: 'ABANDON' })]),
     ).toEqual([]);

@@ -13,7 +13,7 @@ function createTeam(name: string): SavedTeam {
 }
 
 describe('validateUniqueTeamName', () => {
-  it.each([
+  test.each([
     [' TIGERS', 'Another team has this name'],
     ['Tigers B', undefined],
   ])('for %j returns %j', (name, expectedError) => {
@@ -22,24 +22,24 @@ describe('validateUniqueTeamName', () => {
 });
 
 describe('assignUniqueNames', () => {
-  it('numbers each name that is taken', () => {
+  test('numbers each name that is taken', () => {
     const teams = assignUniqueNames(['tigers', 'Tigers', 'Hawks'].map(createTeam), [TEST_TEAMS.A]);
     expect(teams.map(({ name }) => name)).toEqual(['tigers (2)', 'Tigers (3)', 'Hawks']);
   });
 
-  it('keeps a numbered name within 30 characters', () => {
+  test('keeps a numbered name within 30 characters', () => {
     const team = createTeam('x'.repeat(30));
     expect(assignUniqueNames([team], [team])[0]?.name).toBe(`${'x'.repeat(26)} (2)`);
   });
 });
 
 describe('team suggestions', () => {
-  it('list teams that have played before those that have not', () => {
+  test('list teams that have played before those that have not', () => {
     const teams = sortTeamsByLastMatch([createTeam('Lions'), TEST_TEAMS.B], [getMatchOverview(playMatch())]);
     expect(teams.map(({ name }) => name)).toEqual(['Hawks', 'Lions']);
   });
 
-  it('match any part of a name, ignoring case and accents', () => {
+  test('match any part of a name, ignoring case and accents', () => {
     expect(searchTeams(['São Paulo', 'Tigers'].map(createTeam), ' AO P')).toMatchObject([
       { name: 'São Paulo' },
     ]);

@@ -24,7 +24,7 @@ function getTigersResults(...overviews: MatchOverview[]): TeamResult[] {
 }
 
 describe('a team record', () => {
-  it('counts the matches played on either side', () => {
+  test('counts the matches played on either side', () => {
     expect(calculateTeamRecord(getTigersResults(TIGERS_WIN, TIE, LIONS_WIN))).toEqual({
       playedCount: 3,
       wonCount: 1,
@@ -34,11 +34,11 @@ describe('a team record', () => {
     });
   });
 
-  it('omits abandoned matches', () => {
+  test('omits abandoned matches', () => {
     expect(getTigersResults({ ...TIGERS_WIN, status: 'ABANDONED' })).toEqual([]);
   });
 
-  it('counts a tie-break as a win without a point difference', () => {
+  test('counts a tie-break as a win without a point difference', () => {
     const overview = getMatchOverview(playMatch(...HAWKS_WIN_FIVE_RAIDS, { type: 'FINISH' }));
     expect(groupResultsByTeamId([overview])).toMatchObject({
       hawks: [{ outcome: 'WON', pointDifference: 0 }],
@@ -46,7 +46,7 @@ describe('a team record', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['Won 2 · Lost 1', [TIGERS_WIN, TIGERS_WIN, LIONS_WIN]],
     ['No finished matches', []],
   ])('is described as "%s"', (expectedText, overviews) => {
@@ -55,7 +55,7 @@ describe('a team record', () => {
 });
 
 describe('getHeadToHeads', () => {
-  it('lists the most-played opponent first', () => {
+  test('lists the most-played opponent first', () => {
     const headToHeads = getHeadToHeads(getTigersResults(LIONS_WIN, TIE, TIGERS_WIN), []);
     expect(headToHeads.map(({ opponentName, results }) => [opponentName, results.length])).toEqual([
       ['Hawks', 2],
@@ -63,7 +63,7 @@ describe('getHeadToHeads', () => {
     ]);
   });
 
-  it('uses the current name of a renamed opponent', () => {
+  test('uses the current name of a renamed opponent', () => {
     expect(getHeadToHeads(getTigersResults(TIE), [{ id: 'hawks', name: 'Falcons' }])).toMatchObject([
       { opponentName: 'Falcons' },
     ]);

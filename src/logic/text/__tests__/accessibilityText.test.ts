@@ -13,7 +13,7 @@ describe('describePlayerInMatch', () => {
     createCard('A3', 'RED'),
   );
 
-  it.each([
+  test.each([
     ['A1', 'A1'],
     ['A2', 'A2, suspended'],
     ['A3', 'A3, sent off'],
@@ -25,7 +25,7 @@ describe('describePlayerInMatch', () => {
 });
 
 describe('describeTimeline', () => {
-  it('gives the scores and the largest lead of each team', () => {
+  test('gives the scores and the largest lead of each team', () => {
     const match = playMatch(
       createTouchRaid('A1', ['B6', 'B7']),
       ...START_SECOND_HALF,
@@ -37,7 +37,7 @@ describe('describeTimeline', () => {
     );
   });
 
-  it('says when nobody scored', () => {
+  test('says when nobody scored', () => {
     expect(describeTimeline(playMatch(), calculateTimeline(playMatch()))).toBe(
       'Scoring timeline. No points were scored.',
     );

@@ -1,7 +1,7 @@
 import { formatMonth, formatRelativeDate } from '../dates';
 
 describe('formatRelativeDate', () => {
-  it.each([
+  test.each([
     ['2027-01-09T00:00', '2027-01-09T23:59', 'Today, 00:00'],
     ['2027-01-09T23:59', '2027-01-10T00:00', 'Yesterday'],
     ['2027-01-09T00:00', '2027-01-10T23:59', 'Yesterday'],
@@ -17,7 +17,7 @@ describe('formatRelativeDate', () => {
 });
 
 describe('formatMonth', () => {
-  it.each([
+  test.each([
     ['2027-01-31T23:59', 'January 2027'],
     ['2027-02-01T00:00', 'February 2027'],
   ])('puts local time %s in %s', (localTime, expectedText) => {

@@ -18,7 +18,7 @@ import { describeAction, describeEffects, getEventBadges } from '../eventText';
 describe('describeAction', () => {
   const { config, state } = playMatch();
 
-  it.each<[string, MatchAction]>([
+  test.each<[string, MatchAction]>([
     ['A1: empty raid', createEmptyRaid('A1')],
     ['A1: bonus', createTouchRaid('A1', [], { bonus: true })],
     ['A1 touched B3, B1 and B2, with a bonus', createTouchRaid('A1', ['B3', 'B1', 'B2'], { bonus: true })],
@@ -42,7 +42,7 @@ describe('describeAction', () => {
     expect(describeAction(config, state, action)).toBe(expectedText);
   });
 
-  it('isolates a right-to-left name', () => {
+  test('isolates a right-to-left name', () => {
     expect(describeAction({ ...config, teamAName: 'تهران' }, state, { type: 'TOSS', team: 'A' })).toBe(
       '\u200E\u2068تهران\u2069 won the toss',
     );
@@ -50,7 +50,7 @@ describe('describeAction', () => {
 });
 
 describe('describeEffects', () => {
-  it.each([
+  test.each([
     ['', [createEmptyRaid('A1')]],
     [
       'B2 stepped out · A7 and A6 back',
@@ -69,7 +69,7 @@ describe('describeEffects', () => {
 });
 
 describe('getEventBadges', () => {
-  it('gives a lona and a super raid to the raiding team', () => {
+  test('gives a lona and a super raid to the raiding team', () => {
     const match = playMatch(...reduceCourt('B', 3), createTouchRaid('A1', ['B1', 'B2', 'B3']));
     expect(getEventBadges(getStep(match, -1))).toEqual([
       { label: 'Lona +2', team: 'A' },
@@ -77,7 +77,7 @@ describe('getEventBadges', () => {
     ]);
   });
 
-  it('gives a super tackle to the defending team', () => {
+  test('gives a super tackle to the defending team', () => {
     const match = playLeagueMatch(...reduceCourt('B', 3), createFailedRaid('A1'));
     expect(getEventBadges(getStep(match, -1))).toEqual([{ label: 'Super tackle', team: 'B' }]);
   });

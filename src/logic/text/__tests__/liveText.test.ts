@@ -9,7 +9,7 @@ import type { MatchCommand } from '../../match/commands';
 import { describeStoppedClock, getNextRaidName } from '../liveText';
 
 describe('describeStoppedClock', () => {
-  it.each<[string | null, MatchCommand[]]>([
+  test.each<[string | null, MatchCommand[]]>([
     ['Paused', []],
     ['Time up', [{ type: 'CLOCK_CORRECTION', remainingMs: 0 }]],
     [null, [{ type: 'START_CLOCK' }]],
@@ -17,13 +17,13 @@ describe('describeStoppedClock', () => {
     expect(describeStoppedClock(playMatch(...commands))).toBe(expectedText);
   });
 
-  it('returns null in the tie-break, which has no clock', () => {
+  test('returns null in the tie-break, which has no clock', () => {
     expect(describeStoppedClock(playMatch(...START_TIE_BREAK))).toBeNull();
   });
 });
 
 describe('getNextRaidName', () => {
-  it.each<[string, MatchCommand[]]>([
+  test.each<[string, MatchCommand[]]>([
     ['Raid', []],
     ['Do-or-die raid', createEmptyRaids(4)],
     ['Golden raid', [...LEVEL_FIVE_RAIDS, { type: 'TOSS', team: 'A' }]],

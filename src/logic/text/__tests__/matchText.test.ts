@@ -19,7 +19,7 @@ import { describeResult, getPeriodLabel } from '../matchText';
 describe('describeResult', () => {
   const tigersWinToss: MatchCommand[] = [...LEVEL_FIVE_RAIDS, { type: 'TOSS', team: 'A' }];
 
-  it.each<[string, MatchCommand[]]>([
+  test.each<[string, MatchCommand[]]>([
     ['Hawks win by 1', [createFailedRaid('A1'), ...START_SECOND_HALF]],
     ['Match tied', START_SECOND_HALF],
     ['Hawks win 6–4 on five raids', HAWKS_WIN_FIVE_RAIDS],
@@ -29,7 +29,7 @@ describe('describeResult', () => {
     expect(describeResult(getMatchOverview(playMatch(...commands, { type: 'FINISH' })))).toBe(expectedText);
   });
 
-  it('names no winner for an abandoned match', () => {
+  test('names no winner for an abandoned match', () => {
     expect(describeResult(getMatchOverview(playMatch(createFailedRaid('A1'), { type: 'ABANDON' })))).toBe(
       'Match abandoned',
     );
@@ -37,7 +37,7 @@ describe('describeResult', () => {
 });
 
 describe('getPeriodLabel', () => {
-  it.each([
+  test.each([
     [2, 'OT 1'],
     [1, 'OT'],
   ])('labels the first of %i overtime periods "%s"', (overtimePeriodCount, expectedLabel) => {

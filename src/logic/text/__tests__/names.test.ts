@@ -1,7 +1,7 @@
 import { getChipText, getNameKey, getSearchKey, normalizeName } from '../names';
 
 describe('normalizeName', () => {
-  it.each([
+  test.each([
     ['trims and collapses white space', ' Lake\u00A0\t Boys\n', 'Lake Boys'],
     ['removes directional marks', '\u202AArjun\u200E', 'Arjun'],
     ['composes accents', 'Jose\u0301', 'José'],
@@ -12,7 +12,7 @@ describe('normalizeName', () => {
 });
 
 describe('getNameKey', () => {
-  it.each([
+  test.each([
     ['Lake Boys', ' lake  BOYS '],
     ['Tigers', 'Ｔｉｇｅｒｓ'],
     ['کبدی', 'كبدي'],
@@ -22,7 +22,7 @@ describe('getNameKey', () => {
     expect(getNameKey(first)).toBe(getNameKey(second));
   });
 
-  it.each([
+  test.each([
     ['Peña', 'Pena'],
     ['कमल', 'कमाल'],
     ['புலி', 'பலி'],
@@ -32,7 +32,7 @@ describe('getNameKey', () => {
 });
 
 describe('getSearchKey', () => {
-  it.each([
+  test.each([
     [' São PAULO ', 'sao paulo'],
     ['Łódź', 'lodz'],
     ['İzmir', 'izmir'],
@@ -46,11 +46,11 @@ describe('getSearchKey', () => {
 });
 
 describe('getChipText', () => {
-  it('prefers the jersey number, 0 included', () => {
+  test('prefers the jersey number, 0 included', () => {
     expect(getChipText({ label: 'Arjun', jersey: 0 })).toBe('0');
   });
 
-  it.each([
+  test.each([
     ['A12', 'A12'],
     ['arjun kumar rao', 'AK'],
     ['Arjun', 'AR'],

@@ -4,17 +4,17 @@ import { parseClock, parseInteger } from '../numbers';
 describe('parseInteger', () => {
   const range = { min: 1, max: 30 };
 
-  it.each([' 19 ', '019', '१९', '১৯', '௧௯', '۱۹', '١٩', '๑๙', '１９'])('reads %j as 19', (text) => {
+  test.each([' 19 ', '019', '१९', '১৯', '௧௯', '۱۹', '١٩', '๑๙', '１９'])('reads %j as 19', (text) => {
     expect(parseInteger(text, range)).toBe(19);
   });
 
-  it.each(['', ' ', '0', '31', '-1', '1.5', '1,5', '1e1', '0x10', '1 2'])('refuses %j', (text) => {
+  test.each(['', ' ', '0', '31', '-1', '1.5', '1,5', '1e1', '0x10', '1 2'])('refuses %j', (text) => {
     expect(parseInteger(text, range)).toBeNull();
   });
 });
 
 describe('parseClock', () => {
-  it.each([
+  test.each([
     ['12', '05', 725_000],
     ['0', '0', 0],
     ['1', '60', null],
@@ -25,7 +25,7 @@ describe('parseClock', () => {
 });
 
 describe('formatClock', () => {
-  it.each([
+  test.each([
     [1_200_000, '20:00'],
     [59_001, '1:00'],
     [1, '0:01'],

@@ -9,7 +9,7 @@ import { HAWKS_WIN_FIVE_RAIDS, LEVEL_FIVE_RAIDS, START_OVERTIME } from '../../ma
 import { getPeriodEndChoices, getPeriodEndMessage } from '../periodEndPrompt';
 
 describe('getPeriodEndChoices', () => {
-  it.each([
+  test.each([
     ['the first half', [], ['End first half']],
     ['a level second half', START_SECOND_HALF, ['Play overtime', 'Play a tie-break', 'Finish as a tie']],
     ['a second half with a leader', [...START_SECOND_HALF, createFailedRaid('B1')], ['Finish match']],
@@ -22,7 +22,7 @@ describe('getPeriodEndChoices', () => {
 });
 
 describe('getPeriodEndMessage', () => {
-  it.each([
+  test.each([
     [60_000, 'Hawks lead 1–0, with 19:00 left on the clock.'],
     [1_200_000, 'Hawks lead 1–0. If a raid was under way at the whistle, log it first.'],
   ])('after %i ms writes "%s"', (offsetMs, expectedMessage) => {

@@ -16,7 +16,7 @@ function previewRaid(commands: MatchCommand[], raid: RaidAction, leftTeam: Team 
 }
 
 describe('createRaidPreview', () => {
-  it('shows Successful without a point as an empty raid', () => {
+  test('shows Successful without a point as an empty raid', () => {
     expect(previewRaid([], createTouchRaid('A1', []))).toEqual({
       title: 'Empty raid · 0–0',
       detail: 'Nobody out.',
@@ -25,7 +25,7 @@ describe('createRaidPreview', () => {
     });
   });
 
-  it('shows the points, the outs and the revivals of a successful raid', () => {
+  test('shows the points, the outs and the revivals of a successful raid', () => {
     expect(previewRaid(reduceCourt('A', 6), createTouchRaid('A1', ['B1', 'B2'], { bonus: true }))).toEqual({
       title: '2 touches + bonus · 3–0',
       detail: 'B1 and B2 out. A7 back.',
@@ -34,7 +34,7 @@ describe('createRaidPreview', () => {
     });
   });
 
-  it('includes a lona and lists the larger gain first', () => {
+  test('includes a lona and lists the larger gain first', () => {
     expect(
       previewRaid(reduceCourt('A', 1), createFailedRaid('A1', { bonus: true, tacklerId: 'B4' })),
     ).toEqual({
@@ -45,21 +45,21 @@ describe('createRaidPreview', () => {
     });
   });
 
-  it('shows the point that an empty do-or-die raid concedes', () => {
+  test('shows the point that an empty do-or-die raid concedes', () => {
     expect(previewRaid(createEmptyRaids(4), createEmptyRaid('A1'))).toMatchObject({
       title: 'Empty do-or-die raid · 0–1',
       pointsLabel: 'Hawks +1',
     });
   });
 
-  it('shows the tally and no outs in the tie-break', () => {
+  test('shows the tally and no outs in the tie-break', () => {
     expect(previewRaid(START_TIE_BREAK, createTouchRaid('A1', ['B1']))).toMatchObject({
       title: '1 touch · 1–0',
       detail: 'Only points count in the tie-break.',
     });
   });
 
-  it('puts the score of the left team first', () => {
+  test('puts the score of the left team first', () => {
     expect(previewRaid([], createTouchRaid('A1', ['B1']), 'B').title).toBe('1 touch · 0–1');
   });
 });

@@ -11,7 +11,7 @@ import { describeRuleError, formatEventReference } from '../ruleErrorText';
 describe('describeRuleError', () => {
   const match = playMatch(...reduceCourt('B', 5));
 
-  it.each([
+  test.each([
     ['B7 is out', createTouchRaid('A1', ['B7'])],
     ['A8 is a reserve', createEmptyRaid('A8')],
     ['Bonus needs 6 defenders', createTouchRaid('A1', [], { bonus: true })],
@@ -22,7 +22,7 @@ describe('describeRuleError', () => {
 });
 
 describe('formatEventReference', () => {
-  it('gives the time left in the period of the event', () => {
+  test('gives the time left in the period of the event', () => {
     const secondHalfMatch = runCommandsAt(600_000, playMatch({ type: 'START_CLOCK' }), ...START_SECOND_HALF, {
       type: 'START_CLOCK',
     });
@@ -30,7 +30,7 @@ describe('formatEventReference', () => {
     expect(formatEventReference(match.config, getStep(match, -1))).toBe('“B1: empty raid” (H2 19:30)');
   });
 
-  it('gives no time in the tie-break', () => {
+  test('gives no time in the tie-break', () => {
     const match = playMatch(...START_TIE_BREAK, createEmptyRaid('A1'));
     expect(formatEventReference(match.config, getStep(match, -1))).toBe('“A1: empty raid” (Tie-break)');
   });
