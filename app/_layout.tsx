@@ -1,13 +1,11 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { RouteErrorBoundary } from '@/components/shell/RouteErrorBoundary';
 import { MATCH_SHEET_NAMES } from '@/hooks/routes';
-
-const TABLET_MIN_SIZE = 600;
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 /** Sheets animate themselves, because a native transition would block taps while it runs. */
 const SHEET_OPTIONS = {
@@ -25,8 +23,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const orientation = Math.min(width, height) >= TABLET_MIN_SIZE ? 'default' : 'portrait_up';
+  const orientation = useLayoutSize().isTablet ? 'default' : 'portrait_up';
   return (
     <AppProviders>
       <Stack

@@ -30,6 +30,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
       pickFile: jest.fn().mockResolvedValue(null),
     },
     haptics: { playFeedback: jest.fn() },
+    appearance: { applyTheme: jest.fn() },
     TimePicker: FakeTimePicker,
     createId: () => `id-${++idCount}`,
     getEpochMs: () => Date.now(),

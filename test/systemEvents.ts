@@ -1,6 +1,6 @@
 import { runInThisContext } from 'node:vm';
 
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Dimensions, type AppStateStatus } from 'react-native';
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
@@ -31,10 +31,17 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** React Native reports such a string as an error, but the test renderer accepts it. */
+function findStringsOutsideText() {
+  const views = screen.UNSAFE_root.findAll(({ type }) => type === 'View');
+  return views.flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+}
+
 /** Runs `action`, then the promises and immediate timers that it started. */
 export async function runUserAction(action: () => unknown) {
   await act(async () => void action());
   await advanceTime(0);
+  expect(findStringsOutsideText()).toEqual([]);
 }
 
 /** Changes the system clock without running timers. */

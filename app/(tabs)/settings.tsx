@@ -5,7 +5,8 @@ import { DataSection } from '@/components/settings/DataSection';
 import { HapticsSection, ThemeSection } from '@/components/settings/PreferenceSections';
 import { ReminderSection } from '@/components/settings/ReminderSection';
 import { UnreadableSettingsNotice } from '@/components/settings/UnreadableSettingsNotice';
-import { Screen, ScrollContent } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 
 export default function SettingsRoute(): ReactNode {
   return (

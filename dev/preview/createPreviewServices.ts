@@ -16,6 +16,7 @@ export function createPreviewServices(query: URLSearchParams): Partial<Services>
     reminderScheduler: createPreviewReminderScheduler(query.get('notifications') !== 'denied'),
     fileService: previewFileService,
     haptics: { playFeedback: (kind) => console.debug(`Haptic feedback: ${kind}`) },
+    appearance: { applyTheme: (theme) => console.debug(`System dialog theme: ${theme}`) },
     TimePicker: PreviewTimePicker,
     ...(query.get('store') === 'indexeddb' && { keyValueStore: indexedDbKeyValueStore }),
   };

@@ -133,6 +133,16 @@ describe('the squad editor', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Line 3, “7 Dev”, repeats jersey 7/);
   });
 
+  test('keeps pasted text when the user goes back and returns', async () => {
+    await openSquadEditor();
+    await pressButtons('Paste a squad');
+    await typeText('Squad list', '7 Arjun');
+
+    await pressButtons('Back', /^Team A squad/);
+
+    expect(screen.getByLabelText('Squad list')).toHaveDisplayValue('7 Arjun');
+  });
+
   test('restores the typed squad on Undo paste', async () => {
     await openSquadEditor();
     await typeText('Player 1 name', 'Manoj');

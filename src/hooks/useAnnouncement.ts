@@ -1,11 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Announces `message` to screen readers whenever it changes. */
-export function useAnnouncement(message: string): void {
-  const previousMessage = useRef(message);
+/** Announces `message` to screen readers when it appears or changes. iOS has no live regions. */
+export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message !== previousMessage.current) AccessibilityInfo.announceForAccessibility(message);
-    previousMessage.current = message;
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { FeedbackKind } from '@/services/types';
 import { useServices } from '@/store/ServicesContext';
@@ -12,10 +12,12 @@ export function useHaptics(): (kind: FeedbackKind) => void {
   };
 }
 
-/** Plays `kind` each time that `condition` becomes true. */
+/** Plays `kind` each time that `condition` changes from false to true. */
 export function useHapticsWhen(condition: boolean, kind: FeedbackKind): void {
   const playFeedback = useEffectEvent(useHaptics());
+  const previousCondition = useRef(condition);
   useEffect(() => {
-    if (condition) playFeedback(kind);
+    if (condition && !previousCondition.current) playFeedback(kind);
+    previousCondition.current = condition;
   }, [condition, kind]);
 }

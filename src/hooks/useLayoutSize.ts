@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '@/theme/layout';
 
 const SHORT_SCREEN_MAX_HEIGHT = 700;
+const TABLET_MIN_SIZE = 600;
 
 interface LayoutSize {
   safeWidth: number;
@@ -12,6 +13,7 @@ interface LayoutSize {
   contentWidth: number;
   isLandscape: boolean;
   isShort: boolean;
+  isTablet: boolean;
 }
 
 export function useLayoutSize(): LayoutSize {
@@ -24,6 +26,7 @@ export function useLayoutSize(): LayoutSize {
     safeHeight,
     contentWidth: Math.min(safeWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING,
     isLandscape: width > height,
+    isTablet: Math.min(width, height) >= TABLET_MIN_SIZE,
     isShort: safeHeight <= SHORT_SCREEN_MAX_HEIGHT,
   };
 }

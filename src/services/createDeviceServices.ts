@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { adProvider } from './adProvider';
 import { AndroidTimePicker } from './AndroidTimePicker';
+import { appearance } from './appearance';
 import { fileService } from './fileService';
 import { haptics } from './haptics';
 import { IosTimePicker } from './IosTimePicker';
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     reminderScheduler,
     fileService,
     haptics,
+    appearance,
     TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
     createId: randomUUID,
     getEpochMs: () => Date.now(),

@@ -1,6 +1,8 @@
 import type { ComponentType, RefObject } from 'react';
 import type { View } from 'react-native';
 
+import type { ThemePreference } from '@/logic/settings';
+
 export interface KeyValueStore {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
@@ -59,6 +61,11 @@ export interface HapticsService {
   playFeedback(kind: FeedbackKind): void;
 }
 
+export interface AppearanceService {
+  /** Makes system dialogs and pickers follow the app's theme. */
+  applyTheme(theme: ThemePreference): void;
+}
+
 /** The picker is open while it is mounted. Times are "HH:mm". */
 export interface TimePickerProps {
   time: string;
@@ -75,6 +82,7 @@ export interface Services {
   reminderScheduler: ReminderScheduler;
   fileService: FileService;
   haptics: HapticsService;
+  appearance: AppearanceService;
   TimePicker: ComponentType<TimePickerProps>;
   createId: () => string;
   getEpochMs: () => number;

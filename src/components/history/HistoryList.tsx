@@ -14,7 +14,7 @@ import { DeleteMatchSheet } from '../match/DeleteMatchSheet';
 import { UnreadableRow } from '../shell/UnreadableRow';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
-import { ScrollContent } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { SearchableList } from '../ui/SearchableList';
 import { SectionLabel } from '../ui/Text';
 

@@ -14,7 +14,7 @@ import { ResumeCard } from './ResumeCard';
 import { MatchListCard } from '../match/MatchListCard';
 import { Column, Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
-import { ScrollContent } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { SectionLabel, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -28,7 +28,6 @@ export function PeriodEndSheet(): ReactNode {
     <SheetScreen title={getPeriodEndTitle(match)} hasCancelButton>
       <Paragraph>{message}</Paragraph>
       <AdaptiveStack gap={12}>
-        {' '}
         {getPeriodEndChoices(match).map(({ label, command }, index) => (
           <Button
             key={label}

@@ -11,7 +11,7 @@ import type { Team } from '@/logic/match/team';
 import { formatTeamName } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 
-import { fitScoreFontSize } from '../match/ScoreLine';
+import { getScoreStyle } from '../match/ScoreLine';
 import { Text } from '../ui/Text';
 
 const ROLL_DURATION_MS = 200;
@@ -46,7 +46,7 @@ export function RollingScore({ team, fontSize }: { team: Team; fontSize: number 
         color={`team${team}Text`}
         align="center"
         allowFontScaling={false}
-        style={{ fontSize: fitScoreFontSize(fontSize, score), lineHeight: Math.round(fontSize * 1.1) }}
+        style={getScoreStyle(fontSize, score)}
       >
         {value}
       </Text>

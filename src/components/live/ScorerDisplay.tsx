@@ -17,19 +17,19 @@ import { Panel } from '../ui/Panel';
 
 /** The height of everything but the score digits and the court. */
 const FIXED_CONTENT_HEIGHT = 440;
-const SCORE_HEIGHT_SHARE = 0.35;
+const SCORE_HEIGHT_RATIO = 0.35;
 /** Gives 96 points on a phone that is 390 wide. */
-const SCORE_WIDTH_SHARE = 0.268;
+const SCORE_WIDTH_RATIO = 0.268;
 const MIN_SCORE_FONT_SIZE = 36;
 
-/** The portrait layout. It never scrolls: the score shrinks with the screen and the court takes what is left. */
+/** The portrait layout. It never scrolls: the score shrinks with the screen and the court fills the remaining height. */
 export function ScorerDisplay(): ReactNode {
   const { safeHeight, contentWidth, isShort } = useLayoutSize();
   const scoreFontSize = Math.round(
     clamp(
-      (safeHeight - FIXED_CONTENT_HEIGHT) * SCORE_HEIGHT_SHARE,
+      (safeHeight - FIXED_CONTENT_HEIGHT) * SCORE_HEIGHT_RATIO,
       MIN_SCORE_FONT_SIZE,
-      contentWidth * SCORE_WIDTH_SHARE,
+      contentWidth * SCORE_WIDTH_RATIO,
     ),
   );
   return (

@@ -9,6 +9,7 @@ import { SheetScreen } from '../ui/SheetScreen';
 
 interface CommandSheetProps extends PropsWithChildren {
   title: string;
+  trailing?: ReactNode;
   /** Null disables the confirm button. */
   command: MatchCommand | null;
   confirmLabel: string;
@@ -19,12 +20,20 @@ interface CommandSheetProps extends PropsWithChildren {
 }
 
 /** A sheet that asks the scorer to confirm one command. */
-export function CommandSheet({ title, command, onCancel, children, ...props }: CommandSheetProps): ReactNode {
+export function CommandSheet({
+  title,
+  trailing,
+  command,
+  onCancel,
+  children,
+  ...props
+}: CommandSheetProps): ReactNode {
   const { submitCommand } = useMatchCommands();
   const { closeScreen } = useCloseScreen();
   return (
     <SheetScreen
       title={title}
+      trailing={trailing}
       hasCancelButton
       footer={
         <ConfirmationButtons

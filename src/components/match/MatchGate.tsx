@@ -8,6 +8,7 @@ import { useMatchCatalog } from '@/store/StoresContext';
 import { MatchLoader } from './MatchLoader';
 import { CloseScreen } from '../shell/CloseScreen';
 import { Column } from '../ui/Flex';
+import { ScreenFrame } from '../ui/Screen';
 import { Toast } from '../ui/Toast';
 
 interface MatchGateProps extends PropsWithChildren {
@@ -22,7 +23,13 @@ export function MatchGate({ ended, children }: MatchGateProps): ReactNode {
   if (!match) return <MatchLoader matchId={matchId} />;
 
   const hasEnded = match.progress.ending !== null;
-  if (hasEnded !== ended) return <Redirect href={getMatchHref(matchId, hasEnded ? 'summary' : 'live')} />;
+  if (hasEnded !== ended) {
+    return (
+      <ScreenFrame>
+        <Redirect href={getMatchHref(matchId, hasEnded ? 'summary' : 'live')} />
+      </ScreenFrame>
+    );
+  }
   return <MatchContext value={match}>{children}</MatchContext>;
 }
 
@@ -41,7 +48,7 @@ export function MatchSheetGate({ children }: PropsWithChildren): ReactNode {
   if (!isAboveScoreboard) return <Redirect href={getMatchHref(matchId, 'live')} />;
   if (!match || match.progress.ending) return <CloseScreen />;
   return (
-    <Column fill aria-modal={isFocused} aria-hidden={!isFocused}>
+    <Column fill collapsable={false} accessibilityViewIsModal={isFocused} aria-hidden={!isFocused}>
       <MatchContext value={match}>{children}</MatchContext>
       <Toast />
     </Column>

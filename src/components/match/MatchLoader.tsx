@@ -11,7 +11,8 @@ import { HomeButton, NotFound } from '../shell/NotFound';
 import { describeReadError } from '../shell/UnreadableRow';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadingIndicator, ReadFailure } from '../ui/LoadStates';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 
 function MatchLoadStatus({ matchId }: { matchId: string }): ReactNode {
   const { matchStore } = useStores();

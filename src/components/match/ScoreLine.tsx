@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
 
 import { getTeamName, TEAMS, type PerTeam, type Team, type TeamNames } from '@/logic/match/team';
 import { formatTeamName } from '@/logic/text/matchText';
@@ -7,10 +8,16 @@ import { Column, Row } from '../ui/Flex';
 import { MaxFontScaleContext, Text } from '../ui/Text';
 
 const THREE_DIGIT_SCALE = 0.7;
+const SCORE_HEIGHT_EM = 1.1;
+const SORA_LINE_HEIGHT_EM = 1.26;
 
-/** Both scores shrink together when either has three digits. */
-export function fitScoreFontSize(fontSize: number, score: PerTeam<number>): number {
-  return Math.max(score.A, score.B) > 99 ? Math.round(fontSize * THREE_DIGIT_SCALE) : fontSize;
+/**
+ * Both scores shrink together when either has three digits. Margins set the height, because iOS does not centre
+ * text in a `lineHeight` below the font's own.
+ */
+export function getScoreStyle(maxFontSize: number, score: PerTeam<number>): TextStyle {
+  const fontSize = Math.max(score.A, score.B) > 99 ? maxFontSize * THREE_DIGIT_SCALE : maxFontSize;
+  return { fontSize, marginVertical: (maxFontSize * SCORE_HEIGHT_EM - fontSize * SORA_LINE_HEIGHT_EM) / 2 };
 }
 
 interface ScoreLineProps extends PropsWithChildren {
@@ -30,7 +37,7 @@ export function ScoreLine({ names, score, fontSize = 56, children }: ScoreLinePr
         align="center"
         allowFontScaling={false}
         fill
-        style={{ fontSize: fitScoreFontSize(fontSize, score), lineHeight: fontSize * 1.15 }}
+        style={getScoreStyle(fontSize, score)}
       >
         {score[team]}
       </Text>

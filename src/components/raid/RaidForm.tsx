@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDisplayOrder } from '@/hooks/useDisplayOrder';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -41,10 +42,11 @@ export function RaidForm({
   const { state, raiderId, draft } = fieldProps;
   const raid = raiderId === null ? null : createRaidAction(state.raidingTeam, raiderId, draft);
   const preview = raid && createRaidPreview(config, state, raid, leftTeam);
+  useAnnouncement(preview?.title);
 
   const footer = (
     <AdaptiveStack gap={isShort ? 8 : 12}>
-      <Column accessible aria-live="polite" justify="center" fill={isLandscape} style={styles.preview}>
+      <Column accessible justify="center" fill={isLandscape} style={styles.preview}>
         <Text variant="smallStrong" numberOfLines={2}>
           {preview?.title ?? 'Pick the raider'}
         </Text>

@@ -19,18 +19,18 @@ const INLINE_TASKS: DataTask[] = ['BACK_UP', 'CHECK_BACKUP'];
 export function DataSection(): ReactNode {
   const tasks = useDataTasks();
   const { state } = tasks;
-  const running = state?.type === 'RUNNING' ? state : null;
+  const runningState = state?.type === 'RUNNING' ? state : null;
   const disabledReason = useDataStatus() === 'READY' ? undefined : 'Your data has not been read yet';
   const fileRowProps = {
     showChevron: true,
     disabledReason,
-    disabled: running !== null,
+    disabled: runningState !== null,
   };
 
   function renderProgress(task: DataTask): ReactNode {
     return (
-      running?.task === task && (
-        <Text role="progressbar" variant="number">{`${Math.round(running.fraction * 100)}%`}</Text>
+      runningState?.task === task && (
+        <Text role="progressbar" variant="number">{`${Math.round(runningState.fraction * 100)}%`}</Text>
       )
     );
   }
@@ -48,11 +48,11 @@ export function DataSection(): ReactNode {
           label="Delete all data"
           icon={Trash}
           destructive
-          disabled={running !== null}
+          disabled={runningState !== null}
           onPress={tasks.requestDeletion}
         />
       </ListCard>
-      {state && !(running && INLINE_TASKS.includes(running.task)) && (
+      {state && !(runningState && INLINE_TASKS.includes(runningState.task)) && (
         <Dialog onClose={tasks.closeDialog}>
           <DataTaskSheet state={state} tasks={tasks} />
         </Dialog>

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import isEqual from 'lodash/isEqual';
 import { useState, type ReactNode } from 'react';
 
 import { getMatchHref } from '@/hooks/routes';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { MAX_MATCH_COUNT } from '@/logic/limits';
-import { mapTeams, TEAMS, type Team } from '@/logic/match/team';
+import { mapTeams, TEAMS, type PerTeam, type Team } from '@/logic/match/team';
 import type { MatchOptions } from '@/logic/setup/matchOptions';
 import {
   createBlankSetup,
@@ -24,7 +23,8 @@ import { FormatSection, LeagueRulesSection } from './OptionSections';
 import { SquadScreen } from './SquadScreen';
 import { TeamsSection } from './TeamsSection';
 import { DiscardDialog } from '../ui/DiscardDialog';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SubmitButton } from '../ui/SubmitButton';
@@ -50,9 +50,12 @@ export function NewMatchForm({ rematchId }: { rematchId?: string }): ReactNode {
   );
   const [setup, setSetup] = useState(initialSetup);
   const [squadTeam, setSquadTeam] = useState<Team | null>(null);
-  const hasTypedText = !isEqual(
-    [setup.teamNames, setup.editedSquads],
-    [initialSetup.teamNames, initialSetup.editedSquads],
+  const [pasteTexts, setPasteTexts] = useState<PerTeam<string | null>>({ A: null, B: null });
+  const hasTypedText = TEAMS.some(
+    (team) =>
+      setup.teamNames[team] !== initialSetup.teamNames[team] ||
+      setup.editedSquads[team] !== initialSetup.editedSquads[team] ||
+      Boolean(pasteTexts[team]),
   );
   const leaveGuard = useLeaveGuard(hasTypedText, squadTeam ? () => setSquadTeam(null) : undefined);
   const errors = validateMatchSetup(setup);
@@ -70,7 +73,9 @@ export function NewMatchForm({ rematchId }: { rematchId?: string }): ReactNode {
     return (
       <SquadScreen
         title={displayNames[squadTeam]}
-        team={squadTeam}
+        autoNamePrefix={squadTeam}
+        pasteText={pasteTexts[squadTeam]}
+        onPasteTextChange={(text) => setPasteTexts({ ...pasteTexts, [squadTeam]: text })}
         squad={getSetupSquad(setup, squadTeam, teams)}
         onChange={(squad) =>
           setSetup({ ...setup, editedSquads: { ...setup.editedSquads, [squadTeam]: squad } })

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { parsePastedSquad, type PastedSquad } from '@/logic/setup/pastedSquad';
 import { formatCount } from '@/logic/text/format';
@@ -18,12 +18,13 @@ export function RejectedLinesNotice({ rejectedLines }: Pick<PastedSquad, 'reject
 }
 
 interface PasteFormProps {
+  text: string;
+  onTextChange: (text: string) => void;
   onPaste: (squad: PastedSquad) => void;
   onClose: () => void;
 }
 
-export function PasteForm({ onPaste, onClose }: PasteFormProps): ReactNode {
-  const [text, setText] = useState('');
+export function PasteForm({ text, onTextChange, onPaste, onClose }: PasteFormProps): ReactNode {
   const result = parsePastedSquad(text);
   const playerCount = result.ok ? result.value.players.length : 0;
   return (
@@ -40,7 +41,7 @@ export function PasteForm({ onPaste, onClose }: PasteFormProps): ReactNode {
         autoFocus
         invalid={!result.ok}
         value={text}
-        onChangeText={setText}
+        onChangeText={onTextChange}
       />
       {result.ok ? (
         <RejectedLinesNotice rejectedLines={result.value.rejectedLines} />

@@ -23,22 +23,22 @@ import { Column, Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { SectionLabel } from '../ui/Text';
 
-interface SquadEditorProps {
+export interface SquadEditorProps {
   squad: PlayerDraft[];
   /** Followed by the row number in the placeholder of a blank name. */
   autoNamePrefix: string;
   onChange: (squad: PlayerDraft[]) => void;
-  /** The screen hides its own submit button while the paste form is open. */
-  isPasting: boolean;
-  onPastingChange: (isPasting: boolean) => void;
+  /** Null while the paste form is closed. The parent form owns it, so that leaving asks before discarding it. */
+  pasteText: string | null;
+  onPasteTextChange: (pasteText: string | null) => void;
 }
 
 export function SquadEditor({
   squad,
   autoNamePrefix,
   onChange,
-  isPasting,
-  onPastingChange,
+  pasteText,
+  onPasteTextChange,
 }: SquadEditorProps): ReactNode {
   const { createId } = useServices();
   const nameInputs = useRef<(TextInput | null)[]>([]);
@@ -50,7 +50,7 @@ export function SquadEditor({
   function applyPaste(pastedSquad: PastedSquad): void {
     onChange(createPastedSquad(pastedSquad.players, uniqBy([...squad, ...initialSquad], 'id'), createId));
     setLastPaste({ ...pastedSquad, previousSquad: squad });
-    onPastingChange(false);
+    onPasteTextChange(null);
   }
 
   function undoPaste(previousSquad: PlayerDraft[]): void {
@@ -58,7 +58,16 @@ export function SquadEditor({
     setLastPaste(null);
   }
 
-  if (isPasting) return <PasteForm onPaste={applyPaste} onClose={() => onPastingChange(false)} />;
+  if (pasteText !== null) {
+    return (
+      <PasteForm
+        text={pasteText}
+        onTextChange={onPasteTextChange}
+        onPaste={applyPaste}
+        onClose={() => onPasteTextChange(null)}
+      />
+    );
+  }
   return (
     <Column gap={8}>
       <Row gap={8}>
@@ -70,7 +79,7 @@ export function SquadEditor({
           icon={ClipboardPaste}
           variant="secondary"
           size="small"
-          onPress={() => onPastingChange(true)}
+          onPress={() => onPasteTextChange('')}
         />
       </Row>
       {lastPaste && (

@@ -1,45 +1,34 @@
 import { useState, type ReactNode } from 'react';
 
-import type { Team } from '@/logic/match/team';
-import { padSquad, validateSquad, type PlayerDraft } from '@/logic/setup/squadDraft';
+import { padSquad, validateSquad } from '@/logic/setup/squadDraft';
 import { useServices } from '@/store/ServicesContext';
 
-import { SquadEditor } from './SquadEditor';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { SquadEditor, type SquadEditorProps } from './SquadEditor';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { SubmitButton } from '../ui/SubmitButton';
 
-interface SquadScreenProps {
+interface SquadScreenProps extends SquadEditorProps {
   title: string;
-  team: Team;
-  /** Empty for a side that has only auto-named players. */
-  squad: PlayerDraft[];
-  onChange: (squad: PlayerDraft[]) => void;
   onDone: () => void;
 }
 
-/** The step of New Match that edits one side's squad. */
-export function SquadScreen({ title, team, squad, onChange, onDone }: SquadScreenProps): ReactNode {
+/** The step of New Match that edits one side's squad. An empty `squad` shows seven auto-named players. */
+export function SquadScreen({ title, squad, onDone, ...editorProps }: SquadScreenProps): ReactNode {
   const { createId } = useServices();
   const [defaultSquad] = useState(() => padSquad([], createId));
-  const [isPasting, setIsPasting] = useState(false);
   const visibleSquad = squad.length > 0 ? squad : defaultSquad;
   return (
     <Screen
       title={title}
       footer={
-        !isPasting && (
+        editorProps.pasteText === null && (
           <SubmitButton label="Done" disabledReason={validateSquad(visibleSquad)} onPress={onDone} />
         )
       }
     >
       <ScrollContent>
-        <SquadEditor
-          isPasting={isPasting}
-          onPastingChange={setIsPasting}
-          squad={visibleSquad}
-          autoNamePrefix={team}
-          onChange={onChange}
-        />
+        <SquadEditor squad={visibleSquad} {...editorProps} />
       </ScrollContent>
     </Screen>
   );

@@ -12,7 +12,7 @@ const MAX_SUGGESTION_COUNT = 12;
 
 interface TeamSuggestionsProps {
   query: string;
-  /** The other side's team. It stays in the row, disabled, so that no suggestion moves under the thumb. */
+  /** The other side's team. It stays in the row, disabled, to prevent a layout shift. */
   opponentId: string | undefined;
   onSelect: (teamName: string) => void;
 }
@@ -28,7 +28,7 @@ export function TeamSuggestions({ query, opponentId, onSelect }: TeamSuggestions
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
       {suggestions.map(({ id, name }) => (
@@ -49,7 +49,7 @@ export function TeamSuggestions({ query, opponentId, onSelect }: TeamSuggestions
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SCREEN_PADDING },
+  scrollView: { marginHorizontal: -SCREEN_PADDING },
   row: { gap: 8, paddingHorizontal: SCREEN_PADDING },
   suggestion: { paddingRight: 16, borderRadius: RADII.pill },
 });

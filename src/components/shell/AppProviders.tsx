@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -12,6 +13,7 @@ import { useReminder } from '@/hooks/useReminder';
 import { DoubleTapFilter } from '@/logic/DoubleTapFilter';
 import { resolveColorScheme } from '@/logic/settings';
 import { DoubleTapContext } from '@/store/DoubleTapContext';
+import { useServices } from '@/store/ServicesContext';
 import { StoresProvider, useSettings, useStores } from '@/store/StoresContext';
 import { ThemeContext } from '@/store/ThemeContext';
 import { ToastProvider } from '@/store/ToastContext';
@@ -31,6 +33,7 @@ function ForegroundTasks(): ReactNode {
 /** Keeps the splash screen up until the fonts and the stored theme are known, so that no wrong theme flashes. */
 function ThemedRoot({ children }: PropsWithChildren): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const { appearance } = useServices();
   const { status, settings } = useSettings();
   const colorScheme = resolveColorScheme(settings.theme, useColorScheme() === 'dark');
   const { background } = PALETTES[colorScheme];
@@ -42,12 +45,16 @@ function ThemedRoot({ children }: PropsWithChildren): ReactNode {
     SplashScreen.hide();
   }, [isReady, background]);
 
+  useEffect(() => appearance.applyTheme(settings.theme), [appearance, settings.theme]);
+
   if (!isReady) return null;
+  const systemBarStyle = colorScheme === 'dark' ? 'light' : 'dark';
   const navigationTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <ThemeContext value={colorScheme}>
       <ThemeProvider value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}>
-        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={systemBarStyle} />
+        <NavigationBar style={systemBarStyle} />
         <ForegroundTasks />
         {children}
       </ThemeProvider>

@@ -3,7 +3,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useDataStatus, useStores } from '@/store/StoresContext';
 
 import { LoadingIndicator, ReadFailure } from '../ui/LoadStates';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 
 interface DataGateProps extends PropsWithChildren {
   /** Set when the children render their own `Screen`, to give the loading and error states one too. */

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 
 interface NotFoundProps {
   subject: 'Match' | 'Team' | 'Player' | 'Page';

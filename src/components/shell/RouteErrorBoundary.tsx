@@ -3,7 +3,8 @@ import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 
 /** Wraps each route rather than the root layout, so that the stores keep unsaved data through a render error. */
 export class RouteErrorBoundary extends Component<

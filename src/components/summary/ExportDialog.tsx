@@ -24,14 +24,18 @@ export function ExportDialog({ onClose }: { onClose: () => void }): ReactNode {
   const baseName = getMatchBaseName(match.config);
   const rowProps = { showChevron: true, disabled: isSharing };
 
+  function closeUnlessSharing(): void {
+    if (!isSharing) onClose();
+  }
+
   function openImagePreview(): void {
     onClose();
     router.navigate(getMatchHref(match.config.id, 'image'));
   }
 
   return (
-    <Dialog onClose={onClose}>
-      <Sheet title="Export" onClose={onClose}>
+    <Dialog onClose={closeUnlessSharing}>
+      <Sheet title="Export" onClose={closeUnlessSharing}>
         {errorMessage && <Notice tone="danger" message={errorMessage} />}
         <ListCard>
           <ListRow

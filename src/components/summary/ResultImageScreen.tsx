@@ -11,7 +11,8 @@ import { RESULT_CARD_SIZE, ResultCard } from './ResultCard';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { Caption } from '../ui/Text';
 
 const IMAGE_SIZE = { width: 1080, height: 1350 };

@@ -15,7 +15,8 @@ import { NotFound } from '../shell/NotFound';
 import { Card, CARD_HORIZONTAL_INSET, ListCard } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { Caption, SectionLabel, Text } from '../ui/Text';
 import { Title } from '../ui/Title';
 

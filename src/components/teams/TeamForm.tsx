@@ -17,7 +17,8 @@ import { SquadEditor } from '../setup/SquadEditor';
 import { ConfirmationDialog } from '../ui/Confirmation';
 import { DiscardDialog } from '../ui/DiscardDialog';
 import { IconButton } from '../ui/IconButton';
-import { Screen, ScrollContent } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
 import { SubmitButton } from '../ui/SubmitButton';
 import { FieldError } from '../ui/Text';
@@ -33,8 +34,8 @@ export function TeamForm({ team }: { team?: SavedTeam }): ReactNode {
   const [squad, setSquad] = useState(initialSquad);
   const [typedName, setTypedName] = useState<string | null>(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const [isPasting, setIsPasting] = useState(false);
-  const leaveGuard = useLeaveGuard(typedName !== null || squad !== initialSquad);
+  const [pasteText, setPasteText] = useState<string | null>(null);
+  const leaveGuard = useLeaveGuard(typedName !== null || squad !== initialSquad || Boolean(pasteText));
   const name = typedName ?? team?.name ?? '';
   const nameError = validateUniqueTeamName(
     name,
@@ -70,7 +71,7 @@ export function TeamForm({ team }: { team?: SavedTeam }): ReactNode {
         )
       }
       footer={
-        !isPasting && (
+        pasteText === null && (
           <SubmitButton
             label="Save team"
             disabledReason={disabledReason}
@@ -93,8 +94,8 @@ export function TeamForm({ team }: { team?: SavedTeam }): ReactNode {
           {typedName !== null && <FieldError message={nameError} />}
         </Section>
         <SquadEditor
-          isPasting={isPasting}
-          onPastingChange={setIsPasting}
+          pasteText={pasteText}
+          onPasteTextChange={setPasteText}
           squad={squad}
           autoNamePrefix="Player "
           onChange={setSquad}

@@ -23,7 +23,7 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
-import { ScrollContent } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { SearchableList } from '../ui/SearchableList';
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

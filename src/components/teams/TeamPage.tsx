@@ -20,7 +20,8 @@ import { PlayerTableHeader, PlayerTableRow, type TableColumn } from '../match/Pl
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { HeaderButton, Screen, ScrollContent } from '../ui/Screen';
+import { HeaderButton, Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 

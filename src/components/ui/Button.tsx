@@ -15,7 +15,7 @@ export interface ButtonProps extends TouchableProps {
   icon?: LucideIcon;
   variant?: 'primary' | 'secondary' | 'danger' | 'teamA' | 'teamB';
   size?: 'small' | 'regular' | 'large';
-  /** The button's share of a row. */
+  /** The flex factor within a row. */
   flex?: number;
 }
 

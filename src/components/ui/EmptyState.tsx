@@ -16,7 +16,7 @@ interface EmptyStateProps extends PropsWithChildren {
   message: string;
 }
 
-/** Says why there is nothing to show. Its children are the actions that lead on. */
+/** Says why there is nothing to show. `children` are the action buttons. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (

@@ -7,13 +7,15 @@ export interface FlexProps extends ViewProps {
   gap?: Spacing;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
-  /** Takes the free space of the parent. */
+  /** Sets `flex: 1`. */
   fill?: boolean;
 }
 
 export function Column({ gap, align, justify, fill = false, style, ...props }: FlexProps): ReactNode {
   return (
     <View
+      // React Native would flatten a layout-only view and drop its role.
+      collapsable={props.role === undefined}
       style={[{ gap, alignItems: align, justifyContent: justify }, fill && { flex: 1 }, style]}
       {...props}
     />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADII } from '@/theme/layout';
 
 import { Text } from './Text';
@@ -9,9 +10,10 @@ import { Text } from './Text';
 /** Occupies the space of a sheet's button until that button applies, and says what is missing. */
 export function FooterHint({ text }: { text: string }): ReactNode {
   const styles = useStyles();
+  useAnnouncement(text);
   return (
     <View style={styles.hint}>
-      <Text aria-live="polite" variant="small" color="textSecondary" align="center">
+      <Text variant="small" color="textSecondary" align="center">
         {text}
       </Text>
     </View>

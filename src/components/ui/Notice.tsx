@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, RADII } from '@/theme/layout';
 
 import { Text } from './Text';
@@ -16,6 +17,7 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'neutral', action }: NoticeProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(message);
   const content = <Text variant="small">{message}</Text>;
   return action ? (
     <Touchable onPress={action.onPress} style={[styles.notice, styles[tone]]}>
@@ -25,7 +27,7 @@ export function Notice({ message, tone = 'neutral', action }: NoticeProps): Reac
       </Text>
     </Touchable>
   ) : (
-    <View accessible role="alert" aria-live="polite" style={[styles.notice, styles[tone]]}>
+    <View accessible role="alert" style={[styles.notice, styles[tone]]}>
       {content}
     </View>
   );

@@ -19,6 +19,7 @@ export function Overlay({ label, onClose, closesOnScrimPress = true, children }:
   return (
     <View
       role="dialog"
+      collapsable={false}
       aria-label={label}
       onAccessibilityEscape={onClose}
       style={[styles.scrim, { paddingTop: top + 8, paddingLeft: left, paddingRight: right }]}

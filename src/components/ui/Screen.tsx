@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { CONTENT_COLUMN, RADII, type Spacing } from '@/theme/layout';
+import { CONTENT_COLUMN, RADII } from '@/theme/layout';
 
 import { Backdrop } from './Backdrop';
 import { Button, type ButtonProps } from './Button';
@@ -25,7 +25,7 @@ export function ScreenFrame({ isTab = false, children }: ScreenFrameProps): Reac
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <View aria-hidden={!isFocused} style={styles.fill}>
+    <View aria-hidden={!isFocused} collapsable={false} style={styles.fill}>
       <Backdrop />
       <Column
         fill
@@ -84,14 +84,6 @@ export function Screen({
   );
 }
 
-export function ScrollContent({ gap = 16, children }: PropsWithChildren<{ gap?: Spacing }>): ReactNode {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.scrollContent, { gap }]}>
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { ...CONTENT_COLUMN, minHeight: 60, paddingVertical: 4 },
@@ -99,5 +91,4 @@ const styles = StyleSheet.create({
   headerButton: { paddingHorizontal: 16, borderRadius: RADII.pill },
   backButton: { marginHorizontal: -12 },
   footer: { ...CONTENT_COLUMN, paddingTop: 8, paddingBottom: 12 },
-  scrollContent: { ...CONTENT_COLUMN, paddingTop: 4, paddingBottom: 24 },
 });

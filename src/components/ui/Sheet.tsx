@@ -14,7 +14,7 @@ import { Overlay } from './Overlay';
 import { Title } from './Title';
 
 const ENTRY_OFFSET = 24;
-const SETTLE_TIMING = { duration: 140 };
+const OFFSET_RESET_TIMING = { duration: 140 };
 const DISMISS_DRAG_DISTANCE = 80;
 const WIDE_MAX_WIDTH = 860;
 
@@ -47,14 +47,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, SETTLE_TIMING)), [offset]);
+  useEffect(() => offset.set(withTiming(0, OFFSET_RESET_TIMING)), [offset]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(12)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      offset.set(withTiming(0, SETTLE_TIMING));
+      offset.set(withTiming(0, OFFSET_RESET_TIMING));
       if (translationY > DISMISS_DRAG_DISTANCE) onClose();
     });
 

@@ -13,11 +13,7 @@ interface SubmitButtonProps {
 export function SubmitButton({ disabledReason, ...props }: SubmitButtonProps): ReactNode {
   return (
     <>
-      {disabledReason ? (
-        <Caption aria-live="polite" align="center">
-          {disabledReason}
-        </Caption>
-      ) : null}
+      {disabledReason ? <Caption align="center">{disabledReason}</Caption> : null}
       <Button accessibilityHint={disabledReason} disabled={disabledReason !== undefined} {...props} />
     </>
   );

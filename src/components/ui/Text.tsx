@@ -1,6 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/store/ThemeContext';
 import type { ColorToken } from '@/theme/palette';
 import {
@@ -19,9 +20,9 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
   align?: 'left' | 'center' | 'right';
-  /** Takes the free space of a row. */
+  /** Sets `flex: 1`. */
   fill?: boolean;
-  /** Gives up width when a row is too narrow. */
+  /** Sets `flexShrink: 1`. */
   shrink?: boolean;
 }
 
@@ -43,7 +44,7 @@ export function Text({
       maxFontSizeMultiplier={Math.min(use(MaxFontScaleContext), variantMaxScale)}
       style={[
         textStyle,
-        { color: palette[color], textAlign: align },
+        { color: palette[color], textAlign: align, includeFontPadding: false },
         fill && { flex: 1 },
         shrink && { flexShrink: 1 },
         style,
@@ -67,9 +68,10 @@ export function SectionLabel(props: TextProps): ReactNode {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Caption role="alert" aria-live="polite" color="danger">
+    <Caption role="alert" color="danger">
       {message}
     </Caption>
   );

@@ -91,6 +91,7 @@ const useStyles = createThemedStyles((palette) => ({
     minWidth: 0,
     minHeight: 50,
     padding: 0,
+    includeFontPadding: false,
     color: palette.textPrimary,
     // The frame's border shows the focus.
     outlineStyle: 'solid',

@@ -21,7 +21,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of every control: shows the press and makes a double tap act once. */
-export function Touchable({ onPress, repeatable = false, style, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  onPress,
+  repeatable = false,
+  disabled = false,
+  style,
+  ...props
+}: TouchableProps): ReactNode {
   const controlId = useId();
   const doubleTapFilter = useDoubleTapFilter();
 
@@ -35,6 +41,8 @@ export function Touchable({ onPress, repeatable = false, style, ...props }: Touc
   return (
     <Pressable
       role="button"
+      // Android keeps a view disabled when this prop changes from true to undefined.
+      disabled={disabled}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
       {...props}

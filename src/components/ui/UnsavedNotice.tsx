@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHasUnsavedData, useStores } from '@/store/StoresContext';
 import { useShowToast } from '@/store/ToastContext';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
@@ -14,6 +16,7 @@ export function UnsavedNotice({ fallback = null }: { fallback?: ReactNode }): Re
   const { writeQueue } = useStores();
   const hasUnsavedData = useHasUnsavedData();
   const showToast = useShowToast();
+  useAnnouncement(useIsFocused() && hasUnsavedData ? 'Not saved' : null);
 
   async function retryWrites(): Promise<void> {
     await writeQueue.flushJobs();
@@ -24,7 +27,6 @@ export function UnsavedNotice({ fallback = null }: { fallback?: ReactNode }): Re
   if (!hasUnsavedData) return fallback;
   return (
     <Touchable
-      aria-live="polite"
       accessibilityHint="Tries to save again"
       onPress={() => void retryWrites()}
       style={styles.button}
