@@ -175,6 +175,16 @@ describe('saved teams', () => {
     expect(getControl('button', 'Team A squad, 9 players')).toBeOnTheScreen();
   });
 
+  test('keep their own squad when their name replaces a team whose squad was edited', async () => {
+    await renderApp('/match/new', { teams });
+    await pressButtons('Use saved team Tigers', /^Team A squad/, 'Add player', 'Done');
+
+    await enterTeamNames('Hawks', 'Tigers');
+    await pressButtons('Start', 'Squads');
+
+    expect(getListedPlayers('Reserves: Hawks')).toEqual(['B8', 'B9']);
+  });
+
   test('fill the form on Rematch, with the same rules', async () => {
     const match = runCommands(createTestMatch({ doOrDieEnabled: true }), ...FINISH_FROM_FIRST_HALF);
     await renderApp('/match/match-1/summary', { teams, matches: [match] });

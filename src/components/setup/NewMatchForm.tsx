@@ -19,15 +19,16 @@ import { getMatchIds } from '@/store/MatchStore';
 import { startMatch, type Stores } from '@/store/stores';
 import { useStores, useTeamCatalog } from '@/store/StoresContext';
 
-import { FormatSection, LeagueRulesSection } from './OptionSections';
-import { SquadScreen } from './SquadScreen';
-import { TeamsSection } from './TeamsSection';
 import { DiscardDialog } from '../ui/DiscardDialog';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SubmitButton } from '../ui/SubmitButton';
+
+import { FormatSection, LeagueRulesSection } from './OptionSections';
+import { SquadScreen } from './SquadScreen';
+import { TeamsSection } from './TeamsSection';
 
 const MATCH_LIMIT_MESSAGE = `Raidbook holds up to ${formatCount(MAX_MATCH_COUNT, 'match', 'matches')}. Back up, then delete some to start`;
 
@@ -58,7 +59,7 @@ export function NewMatchForm({ rematchId }: { rematchId?: string }): ReactNode {
       Boolean(pasteTexts[team]),
   );
   const leaveGuard = useLeaveGuard(hasTypedText, squadTeam ? () => setSquadTeam(null) : undefined);
-  const errors = validateMatchSetup(setup);
+  const errors = validateMatchSetup(setup, teams);
   const displayNames = mapTeams((team) => normalizeName(setup.teamNames[team]) || `Team ${team}`);
 
   function updateOptions(changes: Partial<MatchOptions>): void {

@@ -5,12 +5,13 @@ import type { MatchFormat } from '@/logic/match/types';
 import type { MatchOptions, MinuteField } from '@/logic/setup/matchOptions';
 import { describeTimings } from '@/logic/text/matchText';
 
-import { MinuteStepper } from './MinuteStepper';
 import { ListCard } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
 import { SwitchRow } from '../ui/Switch';
 import { Caption } from '../ui/Text';
+
+import { MinuteStepper } from './MinuteStepper';
 
 const FORMAT_OPTIONS: SegmentOption<MatchFormat>[] = [
   { value: 'MEN_INTL', label: 'Men', caption: 'International', accessibilityLabel: FORMAT_NAMES.MEN_INTL },

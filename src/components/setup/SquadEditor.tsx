@@ -16,12 +16,13 @@ import {
 import { formatCount } from '@/logic/text/format';
 import { useServices } from '@/store/ServicesContext';
 
-import { PasteForm, RejectedLinesNotice } from './PasteForm';
-import { PlayerFieldHeadings, PlayerFields } from './PlayerFields';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { SectionLabel } from '../ui/Text';
+
+import { PasteForm, RejectedLinesNotice } from './PasteForm';
+import { PlayerFieldHeadings, PlayerFields } from './PlayerFields';
 
 export interface SquadEditorProps {
   squad: PlayerDraft[];

@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { padSquad, validateSquad } from '@/logic/setup/squadDraft';
 import { useServices } from '@/store/ServicesContext';
 
-import { SquadEditor, type SquadEditorProps } from './SquadEditor';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SubmitButton } from '../ui/SubmitButton';
+
+import { SquadEditor, type SquadEditorProps } from './SquadEditor';
 
 interface SquadScreenProps extends SquadEditorProps {
   title: string;

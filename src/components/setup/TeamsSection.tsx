@@ -10,13 +10,14 @@ import { findTeamByName } from '@/logic/teams/savedTeam';
 import { formatCount } from '@/logic/text/format';
 import { useTeamCatalog } from '@/store/StoresContext';
 
-import { TeamSuggestions } from './TeamSuggestions';
 import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { TeamStripe } from '../ui/TeamStripe';
 import { Caption, FieldError } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
+
+import { TeamSuggestions } from './TeamSuggestions';
 
 interface TeamsSectionProps {
   setup: MatchSetup;

@@ -36,8 +36,9 @@ export function getInvalidMinuteFields(options: MatchOptions): MinuteField[] {
 function parseSeconds(options: MatchOptions, field: MinuteField): number {
   const { min, max } = MINUTE_FIELDS[field];
   const minutes = parseInteger(options[field], { min, max });
-  if (minutes === null)
+  if (minutes === null) {
     throw new Error(`${field} is "${options[field]}"; expected an integer from ${min} to ${max}`);
+  }
   return minutes * 60;
 }
 

@@ -1,3 +1,9 @@
+import { getSquad } from '../match/side';
+import { getTeamName, mapTeams, TEAMS, type PerTeam, type Team } from '../match/team';
+import type { MatchConfig, Player } from '../match/types';
+import { findTeamByName, getSavedPlayerLabel, validateTeamName, type SavedTeam } from '../teams/savedTeam';
+import { getNameKey, normalizeName } from '../text/names';
+
 import {
   getInvalidMinuteFields,
   getMatchOptions,
@@ -13,11 +19,6 @@ import {
   validateSquad,
   type PlayerDraft,
 } from './squadDraft';
-import { getSquad } from '../match/side';
-import { getTeamName, mapTeams, TEAMS, type PerTeam, type Team } from '../match/team';
-import type { MatchConfig, Player } from '../match/types';
-import { findTeamByName, getSavedPlayerLabel, validateTeamName, type SavedTeam } from '../teams/savedTeam';
-import { getNameKey, normalizeName } from '../text/names';
 
 /** The New Match form, as typed. */
 export interface MatchSetup {
@@ -62,10 +63,24 @@ export function createRematchSetup(
   };
 }
 
-export function validateMatchSetup({ teamNames, editedSquads, options }: MatchSetup): SetupErrors {
+/** Ignores an edit of one saved team's squad while the side names another, so that it cannot replace that squad. */
+function getEditedSquad(setup: MatchSetup, team: Team, savedTeams: SavedTeam[]): PlayerDraft[] | null {
+  const squad = setup.editedSquads[team];
+  const namedTeam = findTeamByName(savedTeams, setup.teamNames[team]);
+  if (!squad || !namedTeam) return squad;
+
+  const playerIds = new Set(squad.map(({ id }) => id));
+  const sourceTeams = savedTeams.filter(({ players }) => players.some(({ id }) => playerIds.has(id)));
+  return sourceTeams.length === 0 || sourceTeams.includes(namedTeam) ? squad : null;
+}
+
+export function validateMatchSetup(setup: MatchSetup, savedTeams: SavedTeam[] = []): SetupErrors {
+  const { teamNames, options } = setup;
+  const editedSquads = mapTeams((team) => getEditedSquad(setup, team, savedTeams));
   const nameErrors = mapTeams((team) => validateTeamName(teamNames[team]));
-  if (getNameKey(teamNames.A) === getNameKey(teamNames.B))
+  if (getNameKey(teamNames.A) === getNameKey(teamNames.B)) {
     nameErrors.B ??= 'The two teams need different names';
+  }
   const squadErrors = mapTeams((team) =>
     editedSquads[team] ? validateSquad(editedSquads[team]) : undefined,
   );
@@ -75,8 +90,9 @@ export function validateMatchSetup({ teamNames, editedSquads, options }: MatchSe
   if (TEAMS.some((team) => getNameKey(teamNames[team]) === '')) summary = 'Enter both team names to start';
   else if (nameErrors.A ?? nameErrors.B) summary = 'Fix the team names to start';
   else if (squadErrors.A ?? squadErrors.B) summary = 'Fix the squad to start';
-  else if (invalidMinuteField)
+  else if (invalidMinuteField) {
     summary = `Fix the ${MINUTE_FIELDS[invalidMinuteField].label.toLowerCase()} to start`;
+  }
   return { teamNames: nameErrors, squads: squadErrors, summary };
 }
 
@@ -86,7 +102,7 @@ function getSavedSquad(setup: MatchSetup, team: Team, savedTeams: SavedTeam[]): 
 
 /** Returns the edited squad, else the saved one. An empty squad means seven auto-named players. */
 export function getSetupSquad(setup: MatchSetup, team: Team, savedTeams: SavedTeam[]): PlayerDraft[] {
-  return setup.editedSquads[team] ?? getSavedSquad(setup, team, savedTeams);
+  return getEditedSquad(setup, team, savedTeams) ?? getSavedSquad(setup, team, savedTeams);
 }
 
 function resolveTeam(

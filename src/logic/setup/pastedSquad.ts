@@ -1,15 +1,16 @@
 import { MAX_JERSEY_NUMBER, MAX_NAME_LENGTH, MAX_PASTE_LENGTH } from '../limits';
-import { parseHeader, selectPlayerCells, type PastedHeader } from './pastedHeader';
-import { cleanLine, findNames, findNumbers, splitCells } from './pastedLine';
-import { padSquad, reuseKnownPlayerIds, type PlayerDraft } from './squadDraft';
 import { MAX_SQUAD_SIZE, STARTER_COUNT } from '../match/constants';
 import type { Result } from '../result';
 import { formatCount } from '../text/format';
 import { normalizeName, validateNameLength } from '../text/names';
 
+import { parseHeader, selectPlayerCells, type PastedHeader } from './pastedHeader';
+import { cleanLine, findNames, findNumbers, splitCells } from './pastedLine';
+import { padSquad, reuseKnownPlayerIds, type PlayerDraft } from './squadDraft';
+
 const BLANK_ROW = /^[ ,;|]*$/;
 const HEADING_WORD =
-  /\b(?:squad|team|line-?up|playing|starting|starters|players|names?|jersey|subs|substitutes|reserves|bench|raiders|defenders|rounders|coach|manager|vs)\b/i;
+  /\b(?:squad|team|line-?up|playing|starting|starters|players|names?|jersey|subs|substitutes|reserves|bench|raiders|defenders|rounders|coach|manager)\b| vs\b/i;
 const LEADING_INTEGER = /^[^\p{L}\d]*(\d+)(?!\.?\d)/u;
 /** Matches "Arjun7" and "7Arjun", but not a label such as "A7". */
 const NUMBER_JOINED_TO_WORD = /\d\p{L}|[\p{L}\p{M}]{2}\d/u;

@@ -3,6 +3,7 @@ import { getSquad } from '../../match/side';
 import type { SavedTeam } from '../../teams/savedTeam';
 import { createRematchSetup, resolveMatchSetup, type MatchSetup } from '../matchSetup';
 import type { PlayerDraft } from '../squadDraft';
+
 import { createAmateurOptions, createSetup, editTigersSquad } from './setupBuilders';
 
 function resolveSetup(setup: MatchSetup, savedTeams: SavedTeam[] = [TEST_TEAMS.A]) {

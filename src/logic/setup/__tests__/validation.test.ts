@@ -1,6 +1,7 @@
 import type { MatchOptions } from '../matchOptions';
 import { validateMatchSetup } from '../matchSetup';
 import { appendPlayer, validateSquad } from '../squadDraft';
+
 import { createAmateurOptions, createSetup, editTigersSquad } from './setupBuilders';
 
 describe('team names', () => {
