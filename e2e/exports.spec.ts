@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 
-import { openMatch, shareFile, test } from './fixtures';
 import { SCENE_MATCHES } from '../scripts/screenshots/sceneData';
+
+import { openMatch, shareFile, test } from './fixtures';
 
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;

@@ -1,7 +1,8 @@
 import { expect, type Locator } from '@playwright/test';
 
-import { openMatch, test } from './fixtures';
 import { SCENE_MATCHES } from '../scripts/screenshots/sceneData';
+
+import { openMatch, test } from './fixtures';
 
 /** Returns the labels of the controls that are smaller than 44 points or partly off screen. */
 function findUnreachableControls(controls: Locator) {

@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 
-import { openMatch, shareFile, test } from './fixtures';
 import { createStoredValues } from '../dev/sample/sampleData';
 import { seedStorage } from '../scripts/preview/seedStorage';
 import { SAMPLE_DATA } from '../scripts/screenshots/sceneData';
 import { createTestMatch, createTouchRaid, FINISH_FROM_FIRST_HALF, playMatch } from '../test/matchBuilders';
+
+import { openMatch, shareFile, test } from './fixtures';
 
 test('a match is finished, opened from History and shared with the network off', async ({
   driver,
@@ -80,4 +81,14 @@ test('a double tap on Raid does not reach the Confirm button that opens under th
   await driver.tapButtons('Cancel');
 
   await expect(driver.getControl('button', 'Raid · Hawks')).toBeVisible();
+});
+
+test('going back through the browser history pauses the match', async ({ driver, page }) => {
+  await openMatch(driver, createTestMatch(), '/');
+  await driver.tapButtons('Resume match', 'Start');
+
+  await page.goBack();
+
+  await driver.getControl('button', 'Resume match').waitFor();
+  await expect(page.getByText('Paused')).toBeVisible();
 });

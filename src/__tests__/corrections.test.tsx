@@ -36,6 +36,14 @@ describe('Corrections', () => {
     expect(getControl('button', 'Raid · Hawks')).toBeEnabled();
   });
 
+  test('a switch before the first raid also changes who opens the second half', async () => {
+    await renderMatch(playMatch({ type: 'TURN_CORRECTION', team: 'B' }, createEmptyRaid('B1')));
+
+    await pressButtons('End period', 'End first half', 'End break');
+
+    expect(getControl('button', 'Raid · Tigers')).toBeEnabled();
+  });
+
   test('moves a player to the out queue', async () => {
     await renderMatch();
 

@@ -58,7 +58,7 @@ describe('the end of a period', () => {
   test('does not ask again when the scorer undoes it', async () => {
     await renderMatch(playMatch({ type: 'CLOCK_CORRECTION', remainingMs: 0 }));
 
-    await pressButtons('End first half', 'Undo');
+    await pressButtons('End first half', 'End break', 'B1', /^Confirm/, 'Undo', 'Undo', 'Undo');
 
     expect(screen.getByText('H1')).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { useMatch } from '@/store/MatchContext';
 import { useStores } from '@/store/StoresContext';
 
 import { useHaptics } from './useHaptics';
-import { useDeadline } from './useTimeValue';
+import { useDeadline, useSystemClockRewind } from './useTimeValue';
 
 /** Vibrates and updates the stored clock when a period, the break or a timeout expires. */
 export function useMatchDeadlines(): void {
@@ -12,13 +12,9 @@ export function useMatchDeadlines(): void {
   const playFeedback = useHaptics();
   const { activeTimeout, periodStartEpochMs } = match.progress;
 
-  function synchronizeClock(): void {
-    matchStore.dispatchCommand(match.config.id, { type: 'SYNCHRONIZE_CLOCK' });
-  }
-
   function handleExpiry(): void {
     playFeedback('ALARM');
-    synchronizeClock();
+    matchStore.dispatchCommand(match.config.id, { type: 'SYNCHRONIZE_CLOCK' });
   }
 
   useDeadline(
@@ -28,7 +24,7 @@ export function useMatchDeadlines(): void {
     handleExpiry,
   );
 
-  // A system clock that moved backwards would freeze the countdown until it passed the stored start again.
-  const startEpochMs = activeTimeout?.startEpochMs ?? periodStartEpochMs;
-  useDeadline(startEpochMs !== null, (epochMs) => epochMs < (startEpochMs ?? 0), synchronizeClock);
+  useSystemClockRewind(activeTimeout?.startEpochMs ?? periodStartEpochMs, (previousEpochMs) => {
+    matchStore.dispatchCommand(match.config.id, { type: 'REBASE_CLOCK', previousEpochMs });
+  });
 }

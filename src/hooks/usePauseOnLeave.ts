@@ -1,17 +1,22 @@
-import { useNavigation } from 'expo-router';
+import { useNavigation, useNavigationContainerRef, useRoute } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useStores } from '@/store/StoresContext';
 
-/** Listens for navigation rather than unmounting, because Android also unmounts the app when it is closed. */
+/** Pauses when the route is removed. Android also unmounts it when the app is closed, which must not pause. */
 export function usePauseOnLeave(matchId: string): void {
   const navigation = useNavigation();
+  const container = useNavigationContainerRef();
+  const routeKey = useRoute().key;
   const { matchStore } = useStores();
   useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () =>
-        matchStore.dispatchCommand(matchId, { type: 'PAUSE_CLOCK' }),
-      ),
-    [navigation, matchStore, matchId],
+    () => () => {
+      const wasRemoved =
+        container.isReady() && !navigation.getState()?.routes.some(({ key }) => key === routeKey);
+      if (wasRemoved && matchStore.findLoadedMatch(matchId)) {
+        matchStore.dispatchCommand(matchId, { type: 'PAUSE_CLOCK' });
+      }
+    },
+    [navigation, container, routeKey, matchStore, matchId],
   );
 }

@@ -16,9 +16,9 @@ export function useReminder(): ReminderControls {
   const showToast = useShowToast();
 
   async function enableReminder(hasPermission: boolean): Promise<void> {
-    if (hasPermission)
+    if (hasPermission) {
       await reminderScheduler.scheduleDailyReminder(settingsStore.getSnapshot().settings.reminderTime);
-    else await reminderScheduler.cancelReminder();
+    } else await reminderScheduler.cancelReminder();
     settingsStore.updateSettings({ reminderOn: hasPermission, reminderPermissionDenied: !hasPermission });
   }
 
@@ -29,8 +29,9 @@ export function useReminder(): ReminderControls {
   }
 
   async function setReminderTime(reminderTime: string): Promise<void> {
-    if (settingsStore.getSnapshot().settings.reminderOn)
+    if (settingsStore.getSnapshot().settings.reminderOn) {
       await reminderScheduler.scheduleDailyReminder(reminderTime);
+    }
     settingsStore.updateSettings({ reminderTime });
   }
 
@@ -38,8 +39,9 @@ export function useReminder(): ReminderControls {
     const hasPermission = await reminderScheduler.hasPermission();
     const { reminderOn, reminderPermissionDenied } = settingsStore.getSnapshot().settings;
     if (reminderOn) await enableReminder(hasPermission);
-    else if (reminderPermissionDenied && hasPermission)
+    else if (reminderPermissionDenied && hasPermission) {
       settingsStore.updateSettings({ reminderPermissionDenied: false });
+    }
   }
 
   function reportFailure(): void {

@@ -48,3 +48,21 @@ export function useDeadline(
     if (hasPassed) handleDue();
   }, [hasPassed]);
 }
+
+/** While a countdown runs from `startEpochMs`, reports the last time seen before the system clock moved back. */
+export function useSystemClockRewind(
+  startEpochMs: number | null,
+  onRewind: (previousEpochMs: number) => void,
+): void {
+  const { getEpochMs } = useServices();
+  const handleRewind = useEffectEvent(onRewind);
+  useEffect(() => {
+    if (startEpochMs === null) return;
+    let previousEpochMs = startEpochMs;
+    return subscribeToTicks(() => {
+      const epochMs = getEpochMs();
+      if (epochMs < previousEpochMs) handleRewind(previousEpochMs);
+      previousEpochMs = epochMs;
+    });
+  }, [getEpochMs, startEpochMs]);
+}

@@ -32,12 +32,12 @@ export function calculateRunningScore(match: Match): PerTeam<RunningScorePoint[]
   for (const step of getRegularPlaySteps(match)) {
     const scoringOrder = isRaidStep(step) ? [step.event.team, getOpponent(step.event.team)] : TEAMS;
     for (const team of scoringOrder) {
-      if (step.points[team] < 0)
+      if (step.points[team] < 0) {
         points.splice(
           points.findLastIndex((point) => point.team === team),
           1,
         );
-      else points.push(...getActionPointKinds(step, team).map((kind) => ({ team, kind })));
+      } else points.push(...getActionPointKinds(step, team).map((kind) => ({ team, kind })));
     }
     for (const { team, technicalPoints } of step.lonas) {
       const kinds = [...repeatKind('LONA', LONA_POINTS), ...repeatKind('TECHNICAL', technicalPoints)];

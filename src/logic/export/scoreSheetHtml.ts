@@ -1,9 +1,6 @@
 import compact from 'lodash/compact';
 import escape from 'lodash/escape';
 
-import { calculateRunningScore } from './runningScore';
-import { getGridColumnCount, renderRunningScoreGrid, renderSymbolLegend } from './runningScoreHtml';
-import { SCORE_SHEET_STYLES } from './scoreSheetStyles';
 import type { ActionEvent } from '../match/events';
 import { getMatchOverview } from '../match/overview';
 import { getPlayer, getSquad } from '../match/side';
@@ -24,6 +21,10 @@ import {
 } from '../text/matchText';
 import { formatEventClock } from '../text/ruleErrorText';
 
+import { calculateRunningScore } from './runningScore';
+import { getGridColumnCount, renderRunningScoreGrid, renderSymbolLegend } from './runningScoreHtml';
+import { SCORE_SHEET_STYLES } from './scoreSheetStyles';
+
 type Cell = string | number;
 
 function renderTeamName(config: MatchConfig, team: Team): string {
@@ -39,9 +40,9 @@ function renderTable(header: Cell[], rows: Cell[][], nameColumnIndex: number): s
   return `<table>${renderRow(header, 'th')}${rows.map((row) => renderRow(row, 'td')).join('')}</table>`;
 }
 
-function renderDetails({ config }: Match): string {
+function renderDetails({ config, state }: Match): string {
   const details = compact([
-    `First raid: ${formatTeamName(config, config.firstRaider)}`,
+    `First raid: ${formatTeamName(config, state.openingTeam ?? config.firstRaider)}`,
     describeTimings(config),
     config.superTackleEnabled && 'Super tackle',
     config.doOrDieEnabled && 'Do-or-die raid',

@@ -19,6 +19,7 @@ function applyRaid(config: MatchConfig, step: ReplayStep, raid: RaidAction): voi
   const ruling = getRaidRuling(config, step.before, raid);
   step.ruling = ruling;
   after.raidingTeam = defendingTeam;
+  after.openingTeam ??= raid.team;
 
   awardPoints(step, raid.team, getRaidingTeamPoints(raid));
   if (ruling.outcome === 'FAIL') awardPoints(step, defendingTeam, ruling.superTackle ? 2 : 1);
@@ -64,8 +65,9 @@ function applyPeriodEnd(config: MatchConfig, step: ReplayStep, nextPeriod: NextP
   if (nextPeriod === 'OT') after.overtimeNumber += 1;
   if (nextPeriod === 'TIE_BREAK') after.tieBreak = { score: { A: 0, B: 0 }, raids: [], tossWinners: [] };
 
+  const firstRaider = after.openingTeam ?? config.firstRaider;
   const firstRaiderOpens = nextPeriod === 'TIE_BREAK' || after.overtimeNumber % 2 === 1;
-  after.raidingTeam = firstRaiderOpens ? config.firstRaider : getOpponent(config.firstRaider);
+  after.raidingTeam = firstRaiderOpens ? firstRaider : getOpponent(firstRaider);
 
   for (const team of TEAMS) {
     const side = after.sides[team];

@@ -13,6 +13,7 @@ export type MatchCommand =
   | { type: 'START_CLOCK' }
   | { type: 'PAUSE_CLOCK' }
   | { type: 'SYNCHRONIZE_CLOCK' }
+  | { type: 'REBASE_CLOCK'; previousEpochMs: number }
   | { type: 'END_TIMEOUT' }
   | { type: 'UNDO' }
   | { type: 'REDO' }
@@ -63,6 +64,12 @@ export function executeCommand(
       return { ok: true, value: updateProgress(match, { periodStartEpochMs: null }) };
     case 'SYNCHRONIZE_CLOCK':
       return { ok: true, value: match };
+    case 'REBASE_CLOCK':
+      // Keeps the time that elapsed up to `previousEpochMs`, after which the system clock moved backwards.
+      return {
+        ok: true,
+        value: synchronizeClock(synchronizeClock(currentMatch, command.previousEpochMs), context.epochMs),
+      };
     case 'END_TIMEOUT':
       return endTimeout(match, context.epochMs);
     case 'UNDO':

@@ -1,4 +1,5 @@
 import { MAX_EVENT_COUNT } from '../limits';
+
 import { applyEvent } from './applyEvent';
 import {
   getMatchClockMs,

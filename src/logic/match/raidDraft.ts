@@ -54,8 +54,9 @@ export function toggleDefender(draft: RaidDraft, defenderId: string): RaidDraft 
   if (draft.outcome === 'FAIL') {
     return { ...draft, tacklerId: draft.tacklerId === defenderId ? null : defenderId, raiderSelfOut: false };
   }
-  if (draft.selfOutIds.includes(defenderId))
+  if (draft.selfOutIds.includes(defenderId)) {
     return { ...draft, selfOutIds: xor(draft.selfOutIds, [defenderId]) };
+  }
   return deriveOutcome({ ...draft, defendersOut: xor(draft.defendersOut, [defenderId]) });
 }
 

@@ -1,4 +1,5 @@
 import type { Result } from '../result';
+
 import { applyEvent } from './applyEvent';
 import type { ActionEvent, MatchEvent } from './events';
 import type { RuleError } from './ruleError';
@@ -25,6 +26,7 @@ function createInitialState(config: MatchConfig): MatchState {
     periodStartClockMs: 0,
     periodStartedAt: config.createdAt,
     raidingTeam: config.firstRaider,
+    openingTeam: null,
     tieBreak: null,
     sides: mapTeams((team) => ({
       score: 0,

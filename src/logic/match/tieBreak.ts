@@ -25,8 +25,9 @@ export function getTieBreakStage({ score, raids, tossWinners }: TieBreakState): 
   }
 
   const goldenRaidCount = raids.length - REGULAR_RAID_COUNT;
-  if (goldenRaidCount > 0 && leadingTeam)
+  if (goldenRaidCount > 0 && leadingTeam) {
     return { type: 'DECIDED', winner: leadingTeam, method: 'GOLDEN_RAID' };
+  }
   return { type: goldenRaidCount < MAX_GOLDEN_RAID_COUNT ? 'GOLDEN_RAID' : 'FINAL_TOSS' };
 }
 

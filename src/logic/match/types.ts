@@ -101,6 +101,8 @@ export interface MatchState {
   periodStartClockMs: number;
   periodStartedAt: string;
   raidingTeam: Team;
+  /** Null before the first raid. Differs from `firstRaider` when the turn was corrected before that raid. */
+  openingTeam: Team | null;
   sides: PerTeam<SideState>;
   tieBreak: TieBreakState | null;
 }

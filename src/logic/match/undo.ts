@@ -30,6 +30,9 @@ function revertClockEffect(match: Match, step: ReplayStep): Match {
 function restoreClockEffect(match: Match, entry: RedoEntry): Match {
   const step = match.steps.at(-1);
   switch (step?.event.type) {
+    case 'TIMEOUT':
+    case 'OFFICIAL_TIMEOUT':
+      return stopClock(match);
     case 'PERIOD_END':
       return stopClock(match, entry.elapsedInPeriodMs);
     case 'CLOCK_CORRECTION':

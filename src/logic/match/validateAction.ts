@@ -46,8 +46,9 @@ function validateCard(
   state: MatchState,
   { team, playerId }: CardAction,
 ): RuleError | null {
-  if (state.sides[team].sanctions[playerId]?.type === 'SENT_OFF')
+  if (state.sides[team].sanctions[playerId]?.type === 'SENT_OFF') {
     return { code: 'PLAYER_SENT_OFF', playerId };
+  }
   return validateSquadMember(config, team, playerId);
 }
 
@@ -55,8 +56,9 @@ function validateCourtCorrection(state: MatchState, action: CourtCorrectionActio
   const { team, playerId, role } = action;
   const side = state.sides[team];
   if (state.tieBreak) return { code: 'IN_TIE_BREAK' };
-  if (role === 'COURT')
+  if (role === 'COURT') {
     return getPlayerRole(side, playerId) === 'OUT' ? null : { code: 'PLAYER_NOT_OUT', playerId };
+  }
   return (
     validateActivePlayer(side, playerId) ??
     (getActivePlayerIds(side).length === 1 ? { code: 'LAST_ACTIVE_PLAYER', playerId } : null)

@@ -12,8 +12,9 @@ export function validateRaidAvailability(state: MatchState): RuleError | null {
   if (state.period === 'BREAK') return { code: 'IN_BREAK' };
   if (isTossRequired(state)) return { code: 'TOSS_REQUIRED' };
   if (isTieBreakDecided(state)) return { code: 'TIE_BREAK_DECIDED' };
-  if (!hasActivePlayer(state.sides.A) || !hasActivePlayer(state.sides.B))
+  if (!hasActivePlayer(state.sides.A) || !hasActivePlayer(state.sides.B)) {
     return { code: 'NO_ACTIVE_PLAYERS' };
+  }
   return null;
 }
 

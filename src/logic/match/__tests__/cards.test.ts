@@ -9,6 +9,7 @@ import type { MatchCommand } from '../commands';
 import { getScore } from '../periods';
 import { getActivePlayerIds } from '../side';
 import type { SideState } from '../types';
+
 import { createSubstitution, getRuleError, reduceCourt } from './scenarios';
 
 /** Returns side B after `earlierCommands` at 0 ms of playing time and `command` at 60,000 ms. */

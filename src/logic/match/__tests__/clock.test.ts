@@ -6,6 +6,7 @@ import {
   START_EPOCH_MS,
 } from '../../../../test/matchBuilders';
 import { getMatchClockMs, getMatchStatus, getRemainingMs, hasPeriodExpired } from '../clock';
+
 import { getRuleError } from './scenarios';
 
 const runningMatch = playMatch({ type: 'START_CLOCK' });

@@ -9,6 +9,7 @@ import {
 } from '../../../../test/matchBuilders';
 import { getRemainingMs } from '../clock';
 import type { MatchCommand } from '../commands';
+
 import { getRuleError, reduceCourt, START_TIE_BREAK } from './scenarios';
 
 describe('a score correction', () => {

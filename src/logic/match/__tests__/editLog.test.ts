@@ -8,6 +8,7 @@ import {
   runCommandsAt,
 } from '../../../../test/matchBuilders';
 import type { MatchCommand } from '../commands';
+
 import {
   createEdit,
   createEmptyRaids,

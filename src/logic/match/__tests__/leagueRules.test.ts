@@ -8,6 +8,7 @@ import {
 import type { MatchCommand } from '../commands';
 import { getScore } from '../periods';
 import { isDoOrDieRaid } from '../raidRules';
+
 import { createEmptyRaids, getStep, playLeagueMatch, reduceCourt } from './scenarios';
 
 describe('super tackle', () => {

@@ -14,6 +14,7 @@ import type { NextPeriod } from '../events';
 import { getMatchOverview, getWinningTeam } from '../overview';
 import { getNextPeriods } from '../periods';
 import type { MatchConfig } from '../types';
+
 import { getRuleError, reduceCourt, START_OVERTIME, START_TIE_BREAK } from './scenarios';
 
 const START_SECOND_OVERTIME: MatchCommand[] = [...START_OVERTIME, { type: 'PERIOD_END', nextPeriod: 'OT' }];

@@ -12,6 +12,7 @@ import {
   toggleRaiderSelfOut,
   type RaidDraft,
 } from '../raidDraft';
+
 import { getRuleError, reduceCourt } from './scenarios';
 
 const touchDraft = toggleDefender(EMPTY_RAID_DRAFT, 'B3');

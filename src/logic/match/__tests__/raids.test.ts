@@ -7,6 +7,7 @@ import {
 import { getScore } from '../periods';
 import { getCourtCount } from '../side';
 import { mapTeams } from '../team';
+
 import { getRuleError, reduceCourt } from './scenarios';
 
 const B1_SELF_OUT = { defendersOut: ['B1'], selfOutIds: ['B1'] };

@@ -11,6 +11,7 @@ import {
 } from '../../../../test/matchBuilders';
 import type { MatchCommand } from '../commands';
 import type { RuleError } from '../ruleError';
+
 import { createEdit, createSubstitution, getRuleError, reduceCourt, START_TIE_BREAK } from './scenarios';
 
 describe('an impossible command', () => {

@@ -1,6 +1,7 @@
 import { createCard, playMatch } from '../../../../test/matchBuilders';
 import type { MatchCommand } from '../commands';
 import { getPlayerIdsWithRole, getPlayerRole } from '../side';
+
 import { createSubstitution, getRuleError, reduceCourt } from './scenarios';
 
 describe('a substitution', () => {

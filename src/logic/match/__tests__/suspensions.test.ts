@@ -11,6 +11,7 @@ import {
 import type { MatchCommand } from '../commands';
 import { isBonusAvailable } from '../raidRules';
 import { getActivePlayerIds, getSuspensionRemainingMs, isPlayerActive } from '../side';
+
 import { getRuleError, playLeagueMatch, reduceCourt } from './scenarios';
 
 const B1_RETURNS: MatchCommand = { type: 'SUSPENSION_END', team: 'B', playerId: 'B1' };

@@ -13,6 +13,7 @@ import { isBonusAvailable } from '../raidRules';
 import { getActivePlayerIds } from '../side';
 import { getEligibleRaiderIds, getTieBreakStage, type TieBreakStage } from '../tieBreak';
 import { canTeamRaid } from '../validateRaid';
+
 import {
   createEmptyRaids,
   getRuleError,

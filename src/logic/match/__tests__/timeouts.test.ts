@@ -3,6 +3,7 @@ import { getRemainingMs, getTimeoutRemainingMs } from '../clock';
 import type { MatchCommand } from '../commands';
 import { getRemainingTimeoutCount } from '../periods';
 import { mapTeams } from '../team';
+
 import { getRuleError, START_OVERTIME } from './scenarios';
 
 const TIMEOUT_FOR_A: MatchCommand = { type: 'TIMEOUT', team: 'A' };

@@ -11,6 +11,7 @@ import {
 import { getRemainingMs } from '../clock';
 import type { MatchCommand } from '../commands';
 import { getRemainingTimeoutCount } from '../periods';
+
 import { createEmptyRaids, getRuleError } from './scenarios';
 
 const UNDO: MatchCommand = { type: 'UNDO' };
