@@ -7,8 +7,6 @@ import type { MatchOverview } from '@/logic/match/overview';
 import { formatMonth } from '@/logic/text/dates';
 import { useStores } from '@/store/StoresContext';
 
-import { createMatchItems, searchHistory, type HistoryItem } from './historyItems';
-import { SwipeableMatchCard } from './SwipeableMatchCard';
 import { NewMatchButton } from '../home/NewMatchButton';
 import { DeleteMatchSheet } from '../match/DeleteMatchSheet';
 import { UnreadableRow } from '../shell/UnreadableRow';
@@ -17,6 +15,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SearchableList } from '../ui/SearchableList';
 import { SectionLabel } from '../ui/Text';
+
+import { createMatchItems, searchHistory, type HistoryItem } from './historyItems';
+import { SwipeableMatchCard } from './SwipeableMatchCard';
 
 export function HistoryList(): ReactNode {
   const { matchStore } = useStores();

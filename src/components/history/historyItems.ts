@@ -43,8 +43,9 @@ export function searchHistory(
     queryKey === '' ? unreadable.map((record) => ({ type: 'UNREADABLE', key: record.id, record })) : [];
   let previousMonthKey = '';
   for (const item of matchItems.filter(({ searchText }) => searchText.includes(queryKey))) {
-    if (item.monthKey !== previousMonthKey)
+    if (item.monthKey !== previousMonthKey) {
       items.push({ type: 'MONTH', key: item.monthKey, isoDate: item.overview.createdAt });
+    }
     previousMonthKey = item.monthKey;
     items.push(item);
   }

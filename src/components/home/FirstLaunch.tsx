@@ -6,11 +6,12 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { TEAMS } from '@/logic/match/team';
 import { useTheme } from '@/store/ThemeContext';
 
-import { NewMatchButton } from './NewMatchButton';
 import { CourtMarkings } from '../match/CourtMarkings';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
+
+import { NewMatchButton } from './NewMatchButton';
 
 const ILLUSTRATION_SIZE = { width: 260, height: 180 };
 const DEFENDER_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];

@@ -8,15 +8,16 @@ import { useVisibleMatchCatalog } from '@/hooks/useVisibleMatchCatalog';
 import { formatCount } from '@/logic/text/format';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-import { FirstLaunch } from './FirstLaunch';
-import { NewMatchButton } from './NewMatchButton';
-import { ResumeCard } from './ResumeCard';
 import { MatchListCard } from '../match/MatchListCard';
 import { Column, Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 import { SectionLabel, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+import { FirstLaunch } from './FirstLaunch';
+import { NewMatchButton } from './NewMatchButton';
+import { ResumeCard } from './ResumeCard';
 
 const RECENT_MATCH_COUNT = 5;
 

@@ -11,8 +11,6 @@ import { formatNamedScore } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-import { CourtHalf } from './CourtHalf';
-import { LonaBanner } from './LonaBanner';
 import { CourtMarkings } from '../match/CourtMarkings';
 import { Divider } from '../ui/Card';
 import { Row } from '../ui/Flex';
@@ -20,6 +18,9 @@ import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+import { CourtHalf } from './CourtHalf';
+import { LonaBanner } from './LonaBanner';
 
 function SquadsButton(): ReactNode {
   const { config, state } = useMatch();

@@ -4,14 +4,16 @@ import { useMatchCommands } from '@/hooks/useMatchCommands';
 import { useSheets } from '@/hooks/useSheets';
 import { createRaidAction } from '@/logic/match/raidDraft';
 import { doesEmptyRaidFail } from '@/logic/match/raidRules';
-import { getPlayer } from '@/logic/match/side';
+import { getPlayer, getSquad } from '@/logic/match/side';
 import type { Team } from '@/logic/match/team';
 import { getEligibleRaiderIds } from '@/logic/match/tieBreak';
 import { canTeamRaid } from '@/logic/match/validateRaid';
+import { getChipText } from '@/logic/text/names';
 import { useMatch } from '@/store/MatchContext';
 
-import { CourtPlayer } from './CourtPlayer';
 import { Column, Row } from '../ui/Flex';
+
+import { CourtPlayer } from './CourtPlayer';
 
 /** The start and end index in `lineup` of each row of players. */
 const FORMATION_ROWS = [
@@ -26,6 +28,7 @@ export function CourtHalf({ team, width, height }: { team: Team; width: number; 
   const { openSheet } = useSheets();
   const { dispatchCommand } = useMatchCommands();
   const side = state.sides[team];
+  const squad = getSquad(config, team);
   const raiderIds = canTeamRaid(state, team) ? getEligibleRaiderIds(state) : [];
   const cellWidth = (width - 14) / MAX_PLAYERS_PER_ROW;
   const cellHeight = Math.min(cellWidth * 1.25, (height - 8) / FORMATION_ROWS.length);
@@ -44,6 +47,7 @@ export function CourtHalf({ team, width, height }: { team: Team; width: number; 
             <CourtPlayer
               key={playerId}
               player={getPlayer(config, playerId)}
+              chipText={getChipText(getPlayer(config, playerId), squad)}
               side={side}
               canRaid={raiderIds.includes(playerId)}
               width={cellWidth}

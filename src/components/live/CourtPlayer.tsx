@@ -8,15 +8,17 @@ import { formatOrdinal } from '@/logic/text/format';
 import { describePlayerInMatch } from '@/logic/text/playerStatus';
 import { RADII } from '@/theme/layout';
 
-import { SuspensionBadge } from './SuspensionBadge';
 import { PlayerChip } from '../match/PlayerChip';
 import { MaxFontScaleContext, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+import { SuspensionBadge } from './SuspensionBadge';
 
 const EMPTY_RAID_ACTIONS = [{ name: 'longpress', label: 'Log an empty raid' }];
 
 interface CourtPlayerProps {
   player: Player;
+  chipText: string;
   side: SideState;
   canRaid: boolean;
   width: number;
@@ -27,6 +29,7 @@ interface CourtPlayerProps {
 
 export function CourtPlayer({
   player,
+  chipText,
   side,
   canRaid,
   width,
@@ -49,7 +52,7 @@ export function CourtPlayer({
       style={[styles.cell, { width, height }]}
     >
       <PlayerChip
-        player={player}
+        text={chipText}
         team={player.team}
         size={Math.floor(Math.min(width, height) * 0.88)}
         inactive={!isActive}

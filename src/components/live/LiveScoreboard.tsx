@@ -11,10 +11,11 @@ import { formatNamedScore } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography';
 
-import { ScorerDisplay } from './ScorerDisplay';
-import { SpectatorDisplay } from './SpectatorDisplay';
 import { ScreenFrame } from '../ui/Screen';
 import { MaxFontScaleContext } from '../ui/Text';
+
+import { ScorerDisplay } from './ScorerDisplay';
+import { SpectatorDisplay } from './SpectatorDisplay';
 
 export function LiveScoreboard(): ReactNode {
   const { config, state } = useMatch();

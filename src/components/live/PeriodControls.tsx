@@ -13,11 +13,12 @@ import { formatTeamName } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 import { RADII } from '@/theme/layout';
 
-import { CountDots } from './CountDots';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+import { CountDots } from './CountDots';
 
 function TimeoutButton({ team }: { team: Team }): ReactNode {
   const styles = useStyles();

@@ -4,6 +4,10 @@ import type { ReactNode } from 'react';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { CONTENT_COLUMN } from '@/theme/layout';
 
+import { Divider } from '../ui/Card';
+import { Column } from '../ui/Flex';
+import { Panel } from '../ui/Panel';
+
 import { ClockRow } from './ClockRow';
 import { Court } from './Court';
 import { LastEvent } from './LastEvent';
@@ -11,9 +15,6 @@ import { LiveHeader } from './LiveHeader';
 import { MainActionButton } from './MainActionButton';
 import { PeriodControls } from './PeriodControls';
 import { TeamScores } from './TeamScores';
-import { Divider } from '../ui/Card';
-import { Column } from '../ui/Flex';
-import { Panel } from '../ui/Panel';
 
 /** The height of everything but the score digits and the court. */
 const FIXED_CONTENT_HEIGHT = 440;

@@ -16,6 +16,12 @@ import { useMatch } from '@/store/MatchContext';
 import { useTheme } from '@/store/ThemeContext';
 import { RADII, SCREEN_PADDING } from '@/theme/layout';
 
+import { MatchClock } from '../match/MatchClock';
+import { Column, Row } from '../ui/Flex';
+import { IconButton } from '../ui/IconButton';
+import { Pill } from '../ui/Pill';
+import { MaxFontScaleContext, Text } from '../ui/Text';
+
 import { CountDots } from './CountDots';
 import { LiveHeader } from './LiveHeader';
 import { LonaBanner } from './LonaBanner';
@@ -23,11 +29,6 @@ import { MainActionButton } from './MainActionButton';
 import { RollingScore } from './RollingScore';
 import { SuspensionList } from './SuspensionList';
 import { TieBreakTally } from './TieBreakTally';
-import { MatchClock } from '../match/MatchClock';
-import { Column, Row } from '../ui/Flex';
-import { IconButton } from '../ui/IconButton';
-import { Pill } from '../ui/Pill';
-import { MaxFontScaleContext, Text } from '../ui/Text';
 
 /** The screen size at which `scale` is 1. */
 const REFERENCE_SIZE = { width: 844, height: 390 };
@@ -134,7 +135,7 @@ export function SpectatorDisplay(): ReactNode {
   return (
     <MaxFontScaleContext value={1}>
       <Column fill style={styles.display}>
-        <LiveHeader />
+        <LiveHeader showLastEvent />
         <Row fill align="stretch">
           <TeamColumn key={leftTeam} team={leftTeam} scale={scale} hasLongName={hasLongName} />
           <ClockColumn scale={scale} hasLongName={hasLongName} />

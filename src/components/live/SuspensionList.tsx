@@ -6,10 +6,11 @@ import { formatPlayerName } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-import { SuspensionBadge } from './SuspensionBadge';
 import { PenaltyCard } from '../match/PenaltyCard';
 import { Row } from '../ui/Flex';
 import { Touchable } from '../ui/Touchable';
+
+import { SuspensionBadge } from './SuspensionBadge';
 
 /** A team's running suspensions, for the layout that has no court. */
 export function SuspensionList({ team }: { team: Team }): ReactNode {

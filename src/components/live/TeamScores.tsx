@@ -10,11 +10,12 @@ import { getTeamName, type Team } from '@/logic/match/team';
 import { canTeamRaid } from '@/logic/match/validateRaid';
 import { useMatch } from '@/store/MatchContext';
 
-import { RollingScore } from './RollingScore';
-import { TieBreakTally } from './TieBreakTally';
 import { Column, Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
 import { MaxFontScaleContext, Text } from '../ui/Text';
+
+import { RollingScore } from './RollingScore';
+import { TieBreakTally } from './TieBreakTally';
 
 function TeamPills({ team, isLeft }: { team: Team; isLeft: boolean }): ReactNode {
   const { config, state } = useMatch();
@@ -43,7 +44,13 @@ export function TeamScores({ fontSize, compact }: { fontSize: number; compact: b
       <View style={styles.divider} />
       {teams.map((team) => (
         <Column key={team} fill align="center">
-          <Text variant="strong" align="center" numberOfLines={compact ? 1 : 2} style={styles.name}>
+          <Text
+            variant="strong"
+            align="center"
+            numberOfLines={compact ? 1 : 2}
+            ellipsizeMode={compact ? 'middle' : 'tail'}
+            style={styles.name}
+          >
             {getTeamName(config, team)}
           </Text>
           <RollingScore team={team} fontSize={fontSize} />

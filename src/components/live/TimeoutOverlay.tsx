@@ -13,7 +13,6 @@ import { getTeamName } from '@/logic/match/team';
 import { formatClock, formatCount } from '@/logic/text/format';
 import { useMatch } from '@/store/MatchContext';
 
-import { TimeoutRing } from './TimeoutRing';
 import { CloseScreen } from '../shell/CloseScreen';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
@@ -21,6 +20,8 @@ import { Overlay } from '../ui/Overlay';
 import { Panel } from '../ui/Panel';
 import { SectionLabel, Text } from '../ui/Text';
 import { Title } from '../ui/Title';
+
+import { TimeoutRing } from './TimeoutRing';
 
 export function TimeoutOverlay(): ReactNode {
   const match = useMatch();

@@ -10,9 +10,10 @@ import { describeAction } from '@/logic/text/eventText';
 import { formatEventReference } from '@/logic/text/ruleErrorText';
 import { useMatch } from '@/store/MatchContext';
 
-import { ChangeReview } from './ChangeReview';
 import { RaidForm } from '../raid/RaidForm';
 import { CloseScreen } from '../shell/CloseScreen';
+
+import { ChangeReview } from './ChangeReview';
 
 function RaidEditor({ step }: { step: RaidStep }): ReactNode {
   const { config } = useMatch();

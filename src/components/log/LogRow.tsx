@@ -11,7 +11,6 @@ import { formatScore } from '@/logic/text/format';
 import { formatEventClock } from '@/logic/text/ruleErrorText';
 import { useMatch } from '@/store/MatchContext';
 
-import type { LogItem } from './logItems';
 import { CardSegment } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
@@ -19,6 +18,8 @@ import { Pill } from '../ui/Pill';
 import { TeamStripe } from '../ui/TeamStripe';
 import { Caption, SectionLabel, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+import type { LogItem } from './logItems';
 
 function StepContent({ step }: { step: ReplayStep }): ReactNode {
   const { config } = useMatch();

@@ -4,10 +4,11 @@ import { useSheets } from '@/hooks/useSheets';
 import { useMatch } from '@/store/MatchContext';
 import { SCREEN_PADDING } from '@/theme/layout';
 
-import { createLogItems } from './logItems';
-import { EmptyLog, LogRow } from './LogRow';
 import { List } from '../ui/List';
 import { SheetScreen } from '../ui/SheetScreen';
+
+import { createLogItems } from './logItems';
+import { EmptyLog, LogRow } from './LogRow';
 
 export function LogSheet(): ReactNode {
   const match = useMatch();

@@ -5,11 +5,12 @@ import { getMatchHref } from '@/hooks/routes';
 import { MatchContext } from '@/store/MatchContext';
 import { useMatchCatalog } from '@/store/StoresContext';
 
-import { MatchLoader } from './MatchLoader';
 import { CloseScreen } from '../shell/CloseScreen';
 import { Column } from '../ui/Flex';
 import { ScreenFrame } from '../ui/Screen';
 import { Toast } from '../ui/Toast';
+
+import { MatchLoader } from './MatchLoader';
 
 interface MatchGateProps extends PropsWithChildren {
   /** Whether the route shows an ended match. Any other match is redirected to its own screen. */

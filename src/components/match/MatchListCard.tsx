@@ -44,6 +44,7 @@ export function MatchListCard({ overview, todayEpochMs, ...props }: MatchListCar
               variant={team === winner ? 'strong' : 'body'}
               color={team === winner ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
+              ellipsizeMode="middle"
               fill
             >
               {getTeamName(overview, team)}

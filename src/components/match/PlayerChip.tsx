@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Team } from '@/logic/match/team';
-import type { Player, Sanction } from '@/logic/match/types';
-import { getChipText } from '@/logic/text/names';
+import type { Sanction } from '@/logic/match/types';
 import { useTheme } from '@/store/ThemeContext';
 
-import { PenaltyCard } from './PenaltyCard';
 import { Text } from '../ui/Text';
+
+import { PenaltyCard } from './PenaltyCard';
 
 const MIN_FONT_SIZE = 12;
 
 interface PlayerChipProps {
-  player: Pick<Player, 'label' | 'jersey'>;
+  text: string;
   team: Team;
   size: number;
   selected?: boolean;
@@ -21,7 +21,7 @@ interface PlayerChipProps {
 }
 
 export function PlayerChip({
-  player,
+  text,
   team,
   size,
   selected = false,
@@ -29,7 +29,6 @@ export function PlayerChip({
   sanction,
 }: PlayerChipProps): ReactNode {
   const { palette } = useTheme();
-  const text = getChipText(player);
   const unselectedColor = inactive ? 'textSecondary' : (`team${team}Text` as const);
   const fill = palette[`team${team}Fill`];
   return (

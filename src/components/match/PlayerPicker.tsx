@@ -3,15 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { STARTER_COUNT } from '@/logic/match/constants';
-import { getPlayer } from '@/logic/match/side';
+import { getPlayer, getSquad } from '@/logic/match/side';
 import { getChipText } from '@/logic/text/names';
 import { describePlayerInMatch } from '@/logic/text/playerStatus';
 import { useMatch } from '@/store/MatchContext';
 
-import { PlayerChip } from './PlayerChip';
 import { Row } from '../ui/Flex';
 import { Caption } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+import { PlayerChip } from './PlayerChip';
 
 const MAX_CHIP_SIZE = 46;
 const CHIP_GAP = 5;
@@ -60,7 +61,7 @@ export function PlayerPicker({
             style={[styles.cell, !isEnabled && styles.disabledCell]}
           >
             <PlayerChip
-              player={player}
+              text={getChipText(player, getSquad(config, player.team))}
               team={player.team}
               size={Math.min(MAX_CHIP_SIZE, rowWidth / STARTER_COUNT - CHIP_GAP)}
               selected={isSelected}

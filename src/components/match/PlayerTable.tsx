@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Team } from '@/logic/match/team';
 import type { Player } from '@/logic/match/types';
+import { getChipText } from '@/logic/text/names';
 import { describePlayer } from '@/logic/text/playerStatus';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography';
 
-import { PlayerChip } from './PlayerChip';
 import { Row } from '../ui/Flex';
 import { Caption, MaxFontScaleContext, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+import { PlayerChip } from './PlayerChip';
 
 export interface TableColumn<Entry> {
   label: string;
@@ -87,7 +89,7 @@ export function PlayerTableRow<Entry>({
   );
   const content = (
     <>
-      <PlayerChip player={player} team={team} size={32} />
+      <PlayerChip text={getChipText(player)} team={team} size={32} />
       <NameAndCells name={name}>
         {columns.map((column) => (
           <Text

@@ -25,14 +25,14 @@ function TeamChoiceSheet({ title, message, actionType }: TeamChoiceSheetProps): 
   return (
     <SheetScreen title={title}>
       <Paragraph>{message}</Paragraph>
-      <Row gap={8} align="stretch">
+      <Row gap={8} align="stretch" style={{ flexWrap: 'wrap' }}>
         {teams.map((team) => (
           <Button
             key={team}
             label={getTeamName(config, team)}
             variant={`team${team}`}
             size="large"
-            flex={1}
+            style={{ flexGrow: 1, minWidth: '48%', maxWidth: '100%' }}
             onPress={() => submitCommand({ type: actionType, team })}
           />
         ))}

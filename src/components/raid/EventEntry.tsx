@@ -9,10 +9,11 @@ import { validateRaidAvailability } from '@/logic/match/validateRaid';
 import { formatTeamName } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 
-import { RaidClock } from './RaidClock';
-import { RaidForm } from './RaidForm';
 import { CloseScreen } from '../shell/CloseScreen';
 import { Button } from '../ui/Button';
+
+import { RaidClock } from './RaidClock';
+import { RaidForm } from './RaidForm';
 
 export function EventEntry(): ReactNode {
   const { config, state } = useMatch();

@@ -11,12 +11,13 @@ import type { MatchState } from '@/logic/match/types';
 import { getNextRaidName } from '@/logic/text/liveText';
 import { useMatch } from '@/store/MatchContext';
 
-import { RaidExtras } from './RaidExtras';
 import { PlayerPicker } from '../match/PlayerPicker';
 import { AdaptiveStack } from '../ui/AdaptiveStack';
 import { Column } from '../ui/Flex';
 import { Section } from '../ui/Section';
 import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
+
+import { RaidExtras } from './RaidExtras';
 
 const OUTCOME_OPTIONS: SegmentOption<RaidOutcome>[] = [
   { value: 'EMPTY', label: 'Empty raid' },

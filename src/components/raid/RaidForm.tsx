@@ -12,12 +12,13 @@ import { useMatch } from '@/store/MatchContext';
 import { RADII } from '@/theme/layout';
 import { MAX_FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography';
 
-import { RaidFields, type RaidFieldsProps } from './RaidFields';
 import { AdaptiveStack } from '../ui/AdaptiveStack';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { SheetScreen } from '../ui/SheetScreen';
 import { MaxFontScaleContext, Text } from '../ui/Text';
+
+import { RaidFields, type RaidFieldsProps } from './RaidFields';
 
 interface RaidFormProps extends RaidFieldsProps {
   title: string;

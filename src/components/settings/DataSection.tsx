@@ -6,12 +6,13 @@ import type { ReactNode } from 'react';
 import { useDataTasks, type DataTask } from '@/hooks/useDataTasks';
 import { useDataStatus } from '@/store/StoresContext';
 
-import { DataTaskSheet } from './DataTaskSheet';
 import { ListCard } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+
+import { DataTaskSheet } from './DataTaskSheet';
 
 /** These show progress in their row, because iOS cannot present a dialog together with a system sheet. */
 const INLINE_TASKS: DataTask[] = ['BACK_UP', 'CHECK_BACKUP'];

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import type { DataTasks, DataTaskState } from '@/hooks/useDataTasks';
 import { formatCount } from '@/logic/text/format';
 
-import { describeAdditions, describeFailure, describeRestorePlan } from './dataTaskText';
 import { Button } from '../ui/Button';
 import { ConfirmationSheet } from '../ui/Confirmation';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 import { Paragraph } from '../ui/Text';
+
+import { describeAdditions, describeFailure, describeRestorePlan } from './dataTaskText';
 
 function MessageSheet({
   title,

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDisplayOrder } from '@/hooks/useDisplayOrder';
-import { getOutOrder, getPlayer, getPlayerIdsWithRole } from '@/logic/match/side';
+import { getOutOrder, getPlayer, getPlayerIdsWithRole, getSquad } from '@/logic/match/side';
 import { getTeamName } from '@/logic/match/team';
 import type { Player, PlayerRole } from '@/logic/match/types';
 import { formatOrdinal } from '@/logic/text/format';
 import { formatTeamName } from '@/logic/text/matchText';
+import { getChipText } from '@/logic/text/names';
 import { describePlayerInMatch } from '@/logic/text/playerStatus';
 import { useMatch } from '@/store/MatchContext';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
@@ -37,7 +38,8 @@ function SquadPlayer({
   disabled,
   onSelect,
 }: SelectionProps & { player: Player }): ReactNode {
-  const side = useMatch().state.sides[player.team];
+  const { config, state } = useMatch();
+  const side = state.sides[player.team];
   const sanction = side.sanctions[player.id];
   const outOrder = getOutOrder(side, player.id);
   const isSelected = selectedPlayers.includes(player);
@@ -52,7 +54,7 @@ function SquadPlayer({
       style={styles.player}
     >
       <PlayerChip
-        player={player}
+        text={getChipText(player, getSquad(config, player.team))}
         team={player.team}
         size={32}
         selected={isSelected}

@@ -9,12 +9,13 @@ import { getPlayerRole } from '@/logic/match/side';
 import type { Player } from '@/logic/match/types';
 import { useMatch } from '@/store/MatchContext';
 
-import { SquadLists } from './SquadLists';
 import { ActionButton } from '../match/ActionButton';
 import { Button } from '../ui/Button';
 import { FooterHint } from '../ui/FooterHint';
 import { Pill } from '../ui/Pill';
 import { SheetScreen } from '../ui/SheetScreen';
+
+import { SquadLists } from './SquadLists';
 
 interface Selection {
   outgoing: Player | null;
@@ -26,8 +27,9 @@ const NO_SELECTION: Selection = { outgoing: null, incoming: null };
 function SubstitutionButton({ outgoing, incoming, onDone }: Selection & { onDone: () => void }): ReactNode {
   const match = useMatch();
   const { dispatchCommand } = useMatchCommands();
-  if (match.config.players.every(({ starter }) => starter))
+  if (match.config.players.every(({ starter }) => starter)) {
     return <FooterHint text="Neither team has reserves" />;
+  }
   if (isClockRunning(match)) {
     return (
       <Button
@@ -38,8 +40,9 @@ function SubstitutionButton({ outgoing, incoming, onDone }: Selection & { onDone
       />
     );
   }
-  if (!outgoing || !incoming)
+  if (!outgoing || !incoming) {
     return <FooterHint text="To substitute, pick a player and a reserve of the same team" />;
+  }
 
   const action: SubstitutionAction = {
     type: 'SUBSTITUTION',

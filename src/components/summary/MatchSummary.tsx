@@ -5,15 +5,16 @@ import type { Match } from '@/logic/match/types';
 import { describeResult } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 
-import { OverviewTab } from './OverviewTab';
-import { createPlayerItems, PlayerItem, type PlayerListItem } from './PlayerItem';
-import { SummaryHeader } from './SummaryHeader';
-import { SummaryMenu } from './SummaryMenu';
 import { createLogItems, type LogItem } from '../log/logItems';
 import { EmptyLog, LogRow } from '../log/LogRow';
 import { List } from '../ui/List';
 import { Screen } from '../ui/Screen';
 import { UnderlinedTabs } from '../ui/UnderlinedTabs';
+
+import { OverviewTab } from './OverviewTab';
+import { createPlayerItems, PlayerItem, type PlayerListItem } from './PlayerItem';
+import { SummaryHeader } from './SummaryHeader';
+import { SummaryMenu } from './SummaryMenu';
 
 const TAB_LABELS = ['Overview', 'Players', 'Raid log'] as const;
 

@@ -11,7 +11,6 @@ import { describeResult } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 import { ThemeContext } from '@/store/ThemeContext';
 
-import { FinalScore } from './FinalScore';
 import { TimelineChart } from '../charts/TimelineChart';
 import { Backdrop } from '../ui/Backdrop';
 import { Divider } from '../ui/Card';
@@ -19,6 +18,8 @@ import { Column, Row } from '../ui/Flex';
 import { Logo } from '../ui/Logo';
 import { Caption, MaxFontScaleContext, SectionLabel, Text } from '../ui/Text';
 import { Title } from '../ui/Title';
+
+import { FinalScore } from './FinalScore';
 
 export const RESULT_CARD_SIZE = { width: 360, height: 450 };
 const PADDING = 16;

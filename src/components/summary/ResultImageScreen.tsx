@@ -7,13 +7,14 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { getMatchBaseName } from '@/logic/export/fileNames';
 import { useMatch } from '@/store/MatchContext';
 
-import { RESULT_CARD_SIZE, ResultCard } from './ResultCard';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Caption } from '../ui/Text';
+
+import { RESULT_CARD_SIZE, ResultCard } from './ResultCard';
 
 const IMAGE_SIZE = { width: 1080, height: 1350 };
 

@@ -11,13 +11,14 @@ import { createResultText } from '@/logic/export/resultText';
 import { describeMatchDetails } from '@/logic/text/matchText';
 import { useMatch } from '@/store/MatchContext';
 
-import { ExportDialog } from './ExportDialog';
-import { FinalScore } from './FinalScore';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Caption } from '../ui/Text';
+
+import { ExportDialog } from './ExportDialog';
+import { FinalScore } from './FinalScore';
 
 export function SummaryHeader(): ReactNode {
   const match = useMatch();

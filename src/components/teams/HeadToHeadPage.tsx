@@ -7,11 +7,12 @@ import { getHeadToHeads } from '@/logic/teams/teamRecord';
 import { formatFixture } from '@/logic/text/matchText';
 import { useTeamCatalog } from '@/store/StoresContext';
 
-import { RecordPanel } from './RecordPanel';
 import { MatchListCard } from '../match/MatchListCard';
 import { CloseScreen } from '../shell/CloseScreen';
 import { List } from '../ui/List';
 import { Screen } from '../ui/Screen';
+
+import { RecordPanel } from './RecordPanel';
 
 export function HeadToHeadPage({ team, opponentId }: { team: SavedTeam; opponentId: string }): ReactNode {
   const todayEpochMs = useStartOfDay();

@@ -6,9 +6,8 @@ import { getPlayerPoints, getRaidSuccessRate } from '@/logic/statistics/raidFigu
 import type { PlayerSeason } from '@/logic/teams/playerSeason';
 import type { SavedTeam } from '@/logic/teams/savedTeam';
 import { formatCount, formatPercentage } from '@/logic/text/format';
+import { getChipText } from '@/logic/text/names';
 
-import { FigureRow } from './FigureRow';
-import { PlayerSeasonsLoader } from './PlayerSeasonsLoader';
 import { PointsPerMatchChart } from '../charts/PointsPerMatchChart';
 import { PlayerChip } from '../match/PlayerChip';
 import { NotFound } from '../shell/NotFound';
@@ -19,6 +18,9 @@ import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Caption, SectionLabel, Text } from '../ui/Text';
 import { Title } from '../ui/Title';
+
+import { FigureRow } from './FigureRow';
+import { PlayerSeasonsLoader } from './PlayerSeasonsLoader';
 
 const CHART_MATCH_COUNT = 15;
 
@@ -57,7 +59,7 @@ function SeasonDetails({ season }: { season: PlayerSeason }): ReactNode {
     <>
       <Panel gap={12}>
         <Row gap={12}>
-          <PlayerChip player={season} team="A" size={48} />
+          <PlayerChip text={getChipText(season)} team="A" size={48} />
           <Title fill>{season.label}</Title>
         </Row>
         <FigureRow

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 
 import { calculateTeamRecord, type TeamResult } from '@/logic/teams/teamRecord';
 
-import { FigureRow } from './FigureRow';
-import { RecentForm } from './RecentForm';
 import { Row } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
 import { Caption, SectionLabel } from '../ui/Text';
+
+import { FigureRow } from './FigureRow';
+import { RecentForm } from './RecentForm';
 
 export function RecordPanel({ results }: { results: TeamResult[] }): ReactNode {
   const { playedCount, wonCount, tiedCount, lostCount } = calculateTeamRecord(results);

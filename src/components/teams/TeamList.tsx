@@ -12,7 +12,7 @@ import {
   groupResultsByTeamId,
   type TeamResult,
 } from '@/logic/teams/teamRecord';
-import { getSearchKey } from '@/logic/text/names';
+import { getChipText, getSearchKey } from '@/logic/text/names';
 import type { UnreadableRecord } from '@/storage/storedValue';
 import { useStores, useTeamCatalog } from '@/store/StoresContext';
 
@@ -38,7 +38,7 @@ function TeamCard({ team, results }: { team: SavedTeam; results: TeamResult[] })
     <Touchable aria-label={`${team.name}. ${record}`} onPress={() => router.navigate(`/team/${team.id}`)}>
       <Card>
         <Row gap={12}>
-          <PlayerChip player={{ label: team.name, jersey: null }} team="A" size={42} />
+          <PlayerChip text={getChipText({ label: team.name, jersey: null })} team="A" size={42} />
           <Column fill>
             <Text variant="strong">{team.name}</Text>
             <Caption>{record}</Caption>
@@ -58,8 +58,9 @@ export function TeamList(): ReactNode {
   const sortedTeams = useMemo(() => sortBy(teams, ({ name }) => getSearchKey(name)), [teams]);
 
   function renderItem({ item }: { item: TeamItem }): ReactElement {
-    if (item.type === 'TEAM')
+    if (item.type === 'TEAM') {
       return <TeamCard team={item.team} results={resultsByTeamId[item.team.id] ?? []} />;
+    }
     return (
       <UnreadableRow
         key={item.key}

@@ -14,8 +14,6 @@ import {
 import { formatSignedNumber } from '@/logic/text/format';
 import { useTeamCatalog } from '@/store/StoresContext';
 
-import { PlayerSeasonsLoader } from './PlayerSeasonsLoader';
-import { RecordPanel } from './RecordPanel';
 import { PlayerTableHeader, PlayerTableRow, type TableColumn } from '../match/PlayerTable';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -24,6 +22,9 @@ import { HeaderButton, Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+
+import { PlayerSeasonsLoader } from './PlayerSeasonsLoader';
+import { RecordPanel } from './RecordPanel';
 
 const COLLAPSED_OPPONENT_COUNT = 5;
 const SQUAD_COLUMNS: TableColumn<PlayerSeason>[] = [
@@ -69,10 +70,11 @@ function HeadToHeadSection({ teamId, results }: { teamId: string; results: TeamR
 }
 
 function SquadTable({ teamId, seasons }: { teamId: string; seasons: PlayerSeason[] }): ReactNode {
-  if (seasons.length === 0)
+  if (seasons.length === 0) {
     return (
       <Notice message="Give your players names or jersey numbers in Edit squad to follow their totals." />
     );
+  }
   return (
     <ListCard>
       <PlayerTableHeader title="Squad" team="A" columns={SQUAD_COLUMNS} />

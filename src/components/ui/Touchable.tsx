@@ -34,8 +34,9 @@ export function Touchable({
   function handlePress(event?: GestureResponderEvent): void {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     const position = x && y ? { x, y } : null;
-    if (doubleTapFilter.acceptTap({ controlId, timeMs: performance.now(), position, repeatable }))
+    if (doubleTapFilter.acceptTap({ controlId, timeMs: performance.now(), position, repeatable })) {
       onPress?.();
+    }
   }
 
   return (

@@ -20,8 +20,9 @@ export function UnsavedNotice({ fallback = null }: { fallback?: ReactNode }): Re
 
   async function retryWrites(): Promise<void> {
     await writeQueue.flushJobs();
-    if (writeQueue.getSnapshot().hasUnsavedData)
+    if (writeQueue.getSnapshot().hasUnsavedData) {
       showToast('Still not saved. Keep Raidbook open and free some space on your phone.');
+    }
   }
 
   if (!hasUnsavedData) return fallback;

@@ -1,12 +1,14 @@
+import type { Match, MatchConfig, ReplayStep } from '../match/types';
+
 import { formatTeamName } from './matchText';
 import { formatEventReference } from './ruleErrorText';
-import type { Match, MatchConfig, ReplayStep } from '../match/types';
 
 function listRulings(config: MatchConfig, step: ReplayStep | undefined): string[] {
   if (!step) return [];
   const rulings = step.lonas.map(({ team }) => `a lona for ${formatTeamName(config, team)}`);
-  if (step.ruling?.doOrDie)
+  if (step.ruling?.doOrDie) {
     rulings.push(`a ${step.ruling.outcome === 'FAIL' ? 'failed' : 'successful'} do-or-die raid`);
+  }
   if (step.ruling?.superTackle) rulings.push('a super tackle');
   return rulings;
 }

@@ -1,14 +1,15 @@
 import capitalize from 'lodash/capitalize';
 import compact from 'lodash/compact';
 
-import { formatClock, formatCount } from './format';
-import { formatPlayerName, formatPlayerNames, formatTeamName, getPeriodName } from './matchText';
 import { LONA_POINTS } from '../match/constants';
 import type { CardAction, MatchAction, RaidAction } from '../match/events';
 import { getTouchedIds } from '../match/raidRules';
 import { getOpponent, TEAMS, type Team } from '../match/team';
 import type { MatchConfig, MatchState, ReplayStep, Sanction } from '../match/types';
 import { isRaidStep, isSuperRaid, type RaidStep } from '../statistics/raidFigures';
+
+import { formatClock, formatCount } from './format';
+import { formatPlayerName, formatPlayerNames, formatTeamName, getPeriodName } from './matchText';
 
 const SANCTION_TEXT: Record<Sanction['type'], string> = {
   SUSPENDED: 'Suspended for 2 minutes',

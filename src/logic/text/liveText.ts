@@ -1,9 +1,10 @@
-import { describeResult } from './matchText';
 import { getMatchStatus, hasPeriodExpired } from '../match/clock';
 import { getMatchOverview } from '../match/overview';
 import { isDoOrDieRaid } from '../match/raidRules';
 import { getTieBreakStage } from '../match/tieBreak';
 import type { LeagueRules, Match, MatchState, TieBreakState } from '../match/types';
+
+import { describeResult } from './matchText';
 
 const TIE_BREAK_STAGE_NAMES = {
   FIVE_RAIDS: 'Five raids',

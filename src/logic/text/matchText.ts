@@ -1,11 +1,12 @@
-import { formatDate } from './dates';
-import { formatList, formatScore, isolateName } from './format';
 import { FORMAT_NAMES } from '../match/formats';
 import { getWinningTeam, type MatchOverview, type TieBreakResult } from '../match/overview';
 import { getPlayer } from '../match/side';
 import { getLeadingTeam, getTeamName, type PerTeam, type Team, type TeamNames } from '../match/team';
 import type { TieBreakMethod } from '../match/tieBreak';
 import type { Match, MatchConfig, MatchState, MatchTimings, Period } from '../match/types';
+
+import { formatDate } from './dates';
+import { formatList, formatScore, isolateName } from './format';
 
 const PERIOD_TEXT: Record<Period, { label: string; name: string }> = {
   H1: { label: 'H1', name: 'First half' },

@@ -42,8 +42,12 @@ export function validateNameLength(text: string): string | undefined {
   return characterCount > MAX_NAME_LENGTH ? `Use ${MAX_NAME_LENGTH} characters or fewer` : undefined;
 }
 
-/** Returns the jersey number, else a label as short as "A1", else initials. */
-export function getChipText({ label, jersey }: { label: string; jersey: number | null }): string {
+interface ChipPlayer {
+  label: string;
+  jersey: number | null;
+}
+
+function abbreviatePlayer({ label, jersey }: ChipPlayer): string {
   if (jersey !== null) return String(jersey);
   if (label.length <= MAX_SHORT_LABEL_LENGTH) return label;
 
@@ -51,4 +55,22 @@ export function getChipText({ label, jersey }: { label: string; jersey: number |
   const characters =
     words.length > 1 ? words.map((word) => splitCharacters(word)[0]) : splitCharacters(label);
   return characters.slice(0, 2).join('').toUpperCase();
+}
+
+function getLabelPrefix({ label }: ChipPlayer): string {
+  return splitCharacters(label.replaceAll(' ', '')).slice(0, MAX_SHORT_LABEL_LENGTH).join('');
+}
+
+/**
+ * Returns the jersey number, else a label as short as "A1", else initials. Players of `squad` with the same
+ * initials get the start of their names instead, or a sequence number if that is also the same.
+ */
+export function getChipText(player: ChipPlayer, squad: readonly ChipPlayer[] = []): string {
+  const abbreviation = abbreviatePlayer(player);
+  const duplicates = squad.filter((other) => abbreviatePlayer(other) === abbreviation);
+  if (player.jersey !== null || duplicates.length < 2) return abbreviation;
+
+  const prefix = getLabelPrefix(player);
+  const isPrefixUnique = squad.every((other) => other === player || getLabelPrefix(other) !== prefix);
+  return isPrefixUnique ? prefix : `${abbreviation}${duplicates.indexOf(player) + 1}`;
 }

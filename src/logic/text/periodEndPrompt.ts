@@ -1,11 +1,12 @@
-import { formatClock } from './format';
-import { describeLead, describeResult, getPeriodName } from './matchText';
 import { getRemainingMs, hasPeriodExpired } from '../match/clock';
 import type { MatchCommand } from '../match/commands';
 import { getMatchOverview, getWinningTeam } from '../match/overview';
 import { canFinishMatch, getNextPeriods, getScore } from '../match/periods';
 import { isTieBreakDecided } from '../match/tieBreak';
 import type { Match } from '../match/types';
+
+import { formatClock } from './format';
+import { describeLead, describeResult, getPeriodName } from './matchText';
 
 export interface PeriodEndChoice {
   label: string;

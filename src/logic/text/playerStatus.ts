@@ -1,6 +1,7 @@
-import { formatOrdinal } from './format';
 import { getOutOrder } from '../match/side';
 import type { Player, SideState } from '../match/types';
+
+import { formatOrdinal } from './format';
 
 /** Example: "Arjun, number 7". */
 export function describePlayer({ label, jersey }: Pick<Player, 'label' | 'jersey'>): string {
@@ -12,8 +13,9 @@ export function describePlayer({ label, jersey }: Pick<Player, 'label' | 'jersey
 function describePlayerStatus(side: SideState, playerId: string): string | null {
   const sanction = side.sanctions[playerId];
   const outOrder = getOutOrder(side, playerId);
-  if (outOrder !== null)
+  if (outOrder !== null) {
     return `out, ${formatOrdinal(outOrder)} in the queue${sanction ? ', yellow card' : ''}`;
+  }
   if (!sanction) return null;
   return sanction.type === 'SENT_OFF' ? 'sent off' : 'suspended';
 }

@@ -1,9 +1,6 @@
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
 
-import { getScoreChanges } from './eventText';
-import { formatCount, formatScore, formatSignedNumber } from './format';
-import { formatPlayerName, formatPlayerNames, formatTeamName } from './matchText';
 import { applyEvent } from '../match/applyEvent';
 import type { RaidAction } from '../match/events';
 import { getRunningScore } from '../match/periods';
@@ -11,6 +8,10 @@ import { normalizeRaid } from '../match/raidRules';
 import { getOpponent, type Team } from '../match/team';
 import type { MatchConfig, MatchState } from '../match/types';
 import { isRaidStep, type RaidStep } from '../statistics/raidFigures';
+
+import { getScoreChanges } from './eventText';
+import { formatCount, formatScore, formatSignedNumber } from './format';
+import { formatPlayerName, formatPlayerNames, formatTeamName } from './matchText';
 
 export interface RaidPreview {
   title: string;
@@ -22,8 +23,9 @@ export interface RaidPreview {
 }
 
 function describeFailure(config: MatchConfig, { event, ruling }: RaidStep): string {
-  if (event.outcome === 'EMPTY')
+  if (event.outcome === 'EMPTY') {
     return ruling.doOrDie ? 'empty do-or-die raid' : 'empty raid concedes a point';
+  }
   if (ruling.raiderSelfOut) return 'raider stepped out';
   const tackle = ruling.superTackle ? 'super tackle' : 'tackle';
   return event.tacklerId ? `${tackle} by ${formatPlayerName(config, event.tacklerId)}` : tackle;

@@ -1,12 +1,13 @@
 import { MAX_EVENT_COUNT } from '../limits';
-import { describeAction } from './eventText';
-import { formatClock, formatCount } from './format';
-import { formatPlayerName, getPeriodLabel } from './matchText';
 import { getEventRemainingMs } from '../match/clock';
 import { BONUS_MIN_DEFENDER_COUNT } from '../match/constants';
 import { getPeriodLengthMs } from '../match/periods';
 import type { MatchErrorCode, PlayerErrorCode, RuleError } from '../match/ruleError';
 import type { MatchConfig, ReplayStep } from '../match/types';
+
+import { describeAction } from './eventText';
+import { formatClock, formatCount } from './format';
+import { formatPlayerName, getPeriodLabel } from './matchText';
 
 const PLAYER_ERROR_PREDICATES: Record<PlayerErrorCode, string> = {
   PLAYER_NOT_IN_LINEUP: 'is a reserve',

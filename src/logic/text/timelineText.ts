@@ -1,12 +1,13 @@
 import compact from 'lodash/compact';
 
-import { formatCount } from './format';
-import { formatNamedScore, formatTeamName } from './matchText';
 import { getScore } from '../match/periods';
 import { getOpponent, TEAMS } from '../match/team';
 import type { Match } from '../match/types';
 import { getHalfTimeScore } from '../statistics/periodScores';
 import type { Timeline } from '../statistics/timeline';
+
+import { formatCount } from './format';
+import { formatNamedScore, formatTeamName } from './matchText';
 
 /** The text alternative of the scoring chart. */
 export function describeTimeline(match: Match, timeline: Timeline): string {

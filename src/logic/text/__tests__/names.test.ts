@@ -46,6 +46,20 @@ describe('getSearchKey', () => {
 });
 
 describe('getChipText', () => {
+  test.each([
+    [
+      ['Amit Kumar', 'Anil Kumar', 'Ravi'],
+      ['Ami', 'Ani', 'RA'],
+    ],
+    [
+      ['Amit Kumar', 'Amit Khan'],
+      ['AK1', 'AK2'],
+    ],
+  ])('distinguishes %j as %j', (labels, expectedTexts) => {
+    const squad = labels.map((label) => ({ label, jersey: null }));
+    expect(squad.map((player) => getChipText(player, squad))).toEqual(expectedTexts);
+  });
+
   test('prefers the jersey number, 0 included', () => {
     expect(getChipText({ label: 'Arjun', jersey: 0 })).toBe('0');
   });
