@@ -31,7 +31,7 @@ const IMPORT_ZONES = [
 ];
 
 const IMPORT_ORDER = {
-  groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+  groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
   pathGroups: [{ pattern: '@/**', group: 'internal' }],
   'newlines-between': 'always',
   alphabetize: { order: 'asc', caseInsensitive: true },
@@ -65,6 +65,7 @@ module.exports = defineConfig([
     // The import rules otherwise parse every dependency.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': ['error', IMPORT_ORDER],
     },

@@ -1,7 +1,8 @@
 import type { AdProvider, FileService, HapticsService, ReminderScheduler, Services } from '@/services/types';
 
-import { FakeTimePicker } from './FakeTimePicker';
 import { createMemoryKeyValueStore } from '../dev/memoryKeyValueStore';
+
+import { FakeTimePicker } from './FakeTimePicker';
 
 export interface FakeServices extends Services {
   adProvider: jest.Mocked<AdProvider>;

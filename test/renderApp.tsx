@@ -4,11 +4,12 @@ import type { Match } from '@/logic/match/types';
 import type { SavedTeam } from '@/logic/teams/savedTeam';
 import { ServicesContext } from '@/store/ServicesContext';
 
+import { createMemoryKeyValueStore } from '../dev/memoryKeyValueStore';
+import { createStoredValues } from '../dev/sample/sampleData';
+
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { createTestMatch, START_EPOCH_MS } from './matchBuilders';
 import { advanceTime, installSystemEvents } from './systemEvents';
-import { createMemoryKeyValueStore } from '../dev/memoryKeyValueStore';
-import { createStoredValues } from '../dev/sample/sampleData';
 
 interface StoredData {
   matches?: Match[];

@@ -66,8 +66,9 @@ export class FaultyKeyValueStore implements KeyValueStore {
 
   failOperations(shouldFail: (operation: Operation) => boolean): void {
     this.injectFault = (operation) => {
-      if (shouldFail(operation))
+      if (shouldFail(operation)) {
         throw new Error(`injected failure of ${operation.method}("${operation.key}")`);
+      }
     };
   }
 

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/types';
 
 import { createFakeAdProvider, parseAdMode } from '../fakeAdProvider';
+
 import { indexedDbKeyValueStore } from './indexedDbKeyValueStore';
 import { previewFileService } from './previewFileService';
 import { createPreviewReminderScheduler } from './previewReminderScheduler';

@@ -7,6 +7,7 @@ import { writeTeam } from '@/storage/teamRecords';
 import range from 'lodash/range';
 
 import { createMemoryKeyValueStore } from '../memoryKeyValueStore';
+
 import { MatchSimulator, type SimulationSetup } from './MatchSimulator';
 import { HAWKS, HILL_QUEENS, LAKE_BOYS, RIVER_STARS, TIGERS } from './sampleTeams';
 

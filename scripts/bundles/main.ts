@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../paths';
 import { runExpoExport } from '../runExpoExport';
+
 import { findDevSources } from './findDevSources';
 
 const PLATFORMS = ['android', 'ios'] as const;

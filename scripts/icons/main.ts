@@ -2,9 +2,10 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../paths';
+import { launchChromium } from '../preview/chromium';
+
 import { ICON_VARIANTS } from './iconVariants';
 import { renderPng } from './renderPng';
-import { launchChromium } from '../preview/chromium';
 
 async function writeIcons(): Promise<void> {
   const browser = await launchChromium();

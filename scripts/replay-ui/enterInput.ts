@@ -13,8 +13,9 @@ async function enterRaid(driver: AppDriver, raid: RecordedRaid): Promise<void> {
   const raiderChip = driver.getControl('button', createLabelPattern(raid.raider));
   await raiderChip.waitFor();
   const isEmpty = !raid.raiderOut && !raid.bonus && raid.defendersOut.length === 0;
-  if (isEmpty && !(await driver.getControl('button', /^Do-or-die/).isVisible()))
+  if (isEmpty && !(await driver.getControl('button', /^Do-or-die/).isVisible())) {
     return driver.longPressLocator(raiderChip);
+  }
 
   await driver.tapLocator(raiderChip);
   if (raid.raiderOut && !raid.raiderSelfOut) await driver.tapControl('radio', 'Failed');
@@ -49,8 +50,9 @@ export async function enterInput(
       if (input.team === null) return driver.tapButtons('Match menu', 'Official timeout');
       return driver.tapButtons(createLabelPattern(`Timeout for ${teams[input.team]}`), 'Resume');
     case 'TECHNICAL_POINT':
-      for (let point = 0; point < input.points; point += 1)
+      for (let point = 0; point < input.points; point += 1) {
         await driver.tapButtons('Match menu', 'Technical point', teams[input.team]);
+      }
       return;
     case 'CARD':
       await driver.tapButtons('Match menu', 'Show a card');

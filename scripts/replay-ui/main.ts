@@ -2,11 +2,12 @@ import path from 'node:path';
 
 import sumBy from 'lodash/sumBy';
 
-import { replayThroughScreens, type ReplayReport } from './replayThroughScreens';
 import { AppDriver } from '../preview/AppDriver';
 import { launchChromium, PHONE_CONTEXT_OPTIONS } from '../preview/chromium';
 import { startPreview } from '../preview/startPreview';
 import { runRecordings } from '../replay/runRecordings';
+
+import { replayThroughScreens, type ReplayReport } from './replayThroughScreens';
 
 function formatGestureMean(reports: ReplayReport[]): string {
   const raidCount = sumBy(reports, 'raidCount');

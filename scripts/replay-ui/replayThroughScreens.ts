@@ -4,9 +4,10 @@ import * as v from 'valibot';
 
 import { TEAMS, type PerTeam } from '@/logic/match/team';
 
-import { enterInput } from './enterInput';
 import type { AppDriver } from '../preview/AppDriver';
 import type { RecordedMatch } from '../replay/recordedMatch';
+
+import { enterInput } from './enterInput';
 
 const RELOAD_RAID_NUMBER = 15;
 const ScorePairSchema = v.tuple([v.number(), v.number()]);
@@ -61,8 +62,9 @@ export async function replayThroughScreens(
   await enterSetup(driver, recording);
   for (const { input, expected } of steps) {
     await driver.getControl('button', 'End period').waitFor();
-    if (input.type === 'RAID' && (await driver.getControl('button', 'Start').isVisible()))
+    if (input.type === 'RAID' && (await driver.getControl('button', 'Start').isVisible())) {
       await driver.tapButtons('Start');
+    }
 
     const previousGestureCount = driver.gestureCount;
     await enterInput(driver, recording, input);

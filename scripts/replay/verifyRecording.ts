@@ -31,8 +31,9 @@ export function verifyRecording(recording: RecordedMatch): void {
     }
     assertValues(location, getStepValues(match), expected);
   }
-  for (const team of TEAMS)
+  for (const team of TEAMS) {
     assertValues(`team ${team}`, getTeamValues(match, team), recording.teamTotals[team]);
+  }
   for (const totals of recording.playerTotals) {
     assertValues(`player ${totals.player}`, getPlayerValues(match, totals.player), totals);
   }

@@ -1,6 +1,7 @@
+import type { AppDriver } from '../preview/AppDriver';
+
 import { createMatchScene, createTapSequence, type Scene } from './scene';
 import { SCENE_MATCHES } from './sceneData';
-import type { AppDriver } from '../preview/AppDriver';
 
 const { secondHalf, lastDefender, cards, longNamesLive, otherScriptsLive } = SCENE_MATCHES;
 
@@ -56,8 +57,9 @@ export const LIVE_SCENES: Record<string, Scene> = {
   'raid-long-names': createMatchScene(longNamesLive, async (driver) => {
     await driver.tapButtons(/^Raid/);
     await driver.tapLocator(driver.page.getByRole('radio', { name: /^Raider/, disabled: false }).first());
-    for (const defender of await driver.page.getByRole('checkbox', { disabled: false }).all())
+    for (const defender of await driver.page.getByRole('checkbox', { disabled: false }).all()) {
       await driver.tapLocator(defender);
+    }
   }),
   'raid-other-scripts': createMatchScene(otherScriptsLive, createTapSequence(/^Raid/)),
   'sheet-timeout': {

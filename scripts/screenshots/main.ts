@@ -4,14 +4,15 @@ import type { Browser, Page } from '@playwright/test';
 
 import { createStoredValues } from '../../dev/sample/sampleData';
 import { BUILD_DIRECTORY } from '../paths';
-import { LIVE_SCENES } from './liveScenes';
-import { REVIEW_SCENES } from './reviewScenes';
-import type { Scene } from './scene';
-import { SCENE_EPOCH_MS } from './sceneData';
 import { AppDriver } from '../preview/AppDriver';
 import { launchChromium, PHONE_CONTEXT_OPTIONS } from '../preview/chromium';
 import { seedStorage } from '../preview/seedStorage';
 import { startPreview } from '../preview/startPreview';
+
+import { LIVE_SCENES } from './liveScenes';
+import { REVIEW_SCENES } from './reviewScenes';
+import type { Scene } from './scene';
+import { SCENE_EPOCH_MS } from './sceneData';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const COLOR_SCHEMES = ['dark', 'light'] as const;
@@ -73,10 +74,11 @@ async function captureScene(
   await page.goto(scene.path);
   await page.getByRole('heading').first().waitFor();
   await scene.prepare?.(new AppDriver(page));
-  if (scene.keyboard)
+  if (scene.keyboard) {
     await page.addStyleTag({
       content: `#root { height: calc(100% - ${KEYBOARD_HEIGHT}px); overflow: hidden }`,
     });
+  }
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   if (scene.fontScale) await scaleText(page, scene.fontScale);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });

@@ -1,8 +1,9 @@
 import type { Match } from '@/logic/match/types';
 
+import { HAWKS, TIGERS } from '../../dev/sample/sampleTeams';
+
 import { createMatchScene, createTapSequence, type Scene } from './scene';
 import { LONG_NAME_TEAM, SAMPLE_DATA, SCENE_MATCHES, SCRIPT_TEAMS } from './sceneData';
-import { HAWKS, TIGERS } from '../../dev/sample/sampleTeams';
 
 const { won, wonOnTieBreak, longNamesClose, longNamesOneSided, otherScriptsWon } = SCENE_MATCHES;
 const SCRIPT_DATA = {

@@ -86,8 +86,9 @@ export class MatchStore extends Observable<MatchCatalog> {
   async loadMatch(matchId: string): Promise<ReadResult<Match>> {
     const result = await this.readMatch(matchId);
     const isStillRequired = !this.findLoadedMatch(matchId) && getMatchIds(this.snapshot).has(matchId);
-    if (result.ok && isStillRequired)
+    if (result.ok && isStillRequired) {
       this.updateSnapshot({ loadedMatches: this.mergeLoadedMatches([result.value]) });
+    }
     return result;
   }
 

@@ -26,11 +26,12 @@ export class SettingsStore extends Observable<SettingsSnapshot> {
     try {
       const result = await readValue(this.keyValueStore, SETTINGS_KEY, SettingsSchema);
       if (result.ok) this.updateSnapshot({ status: 'READY', settings: result.value });
-      else
+      else {
         this.updateSnapshot({
           status: result.error === 'MISSING' ? 'READY' : result.error,
           settings: DEFAULT_SETTINGS,
         });
+      }
     } catch {
       this.updateSnapshot({ status: 'ERROR' });
     }

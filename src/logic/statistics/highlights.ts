@@ -1,7 +1,8 @@
-import { calculatePlayerStatistics } from './playerStatistics';
-import { getRaiderPoints, type RaidFigures } from './raidFigures';
 import type { Match } from '../match/types';
 import { formatList, isolateName } from '../text/format';
+
+import { calculatePlayerStatistics } from './playerStatistics';
+import { getRaiderPoints, type RaidFigures } from './raidFigures';
 
 const CATEGORIES: { label: string; getPoints: (figures: RaidFigures) => number }[] = [
   { label: 'Top raider', getPoints: getRaiderPoints },

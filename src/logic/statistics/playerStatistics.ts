@@ -1,5 +1,7 @@
 import groupBy from 'lodash/groupBy';
 
+import type { Match, Player } from '../match/types';
+
 import {
   calculateRaidFigures,
   getRaiderPoints,
@@ -7,7 +9,6 @@ import {
   isRaidStep,
   type RaidFigures,
 } from './raidFigures';
-import type { Match, Player } from '../match/types';
 
 const SUPER_10_MIN_POINTS = 10;
 const HIGH_5_MIN_POINTS = 5;

@@ -1,8 +1,9 @@
-import { getRaidSuccessRate } from './raidFigures';
-import { calculateTeamStatistics, type TeamStatistics } from './teamStatistics';
 import { mapTeams, type PerTeam } from '../match/team';
 import type { Match } from '../match/types';
 import { formatPercentage } from '../text/format';
+
+import { getRaidSuccessRate } from './raidFigures';
+import { calculateTeamStatistics, type TeamStatistics } from './teamStatistics';
 
 const COUNT_ROWS: { key: keyof TeamStatistics; label: string; note?: string; hiddenWhenZero?: boolean }[] = [
   { key: 'raidPoints', label: 'Raid points' },

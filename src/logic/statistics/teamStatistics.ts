@@ -1,8 +1,9 @@
 import sumBy from 'lodash/sumBy';
 
-import { calculateRaidFigures, getRegularPlaySteps, isRaidStep, type RaidFigures } from './raidFigures';
 import type { Team } from '../match/team';
 import type { Match, ReplayStep } from '../match/types';
+
+import { calculateRaidFigures, getRegularPlaySteps, isRaidStep, type RaidFigures } from './raidFigures';
 
 export interface TeamStatistics extends RaidFigures {
   lonaCount: number;

@@ -1,8 +1,9 @@
-import { getRegularPlaySteps } from './raidFigures';
 import { MINUTE_MS } from '../match/constants';
 import { getScore } from '../match/periods';
 import type { PerTeam, Team } from '../match/team';
 import type { Match } from '../match/types';
+
+import { getRegularPlaySteps } from './raidFigures';
 
 export interface TimelinePoint {
   position: number;

@@ -1,9 +1,10 @@
 import sortBy from 'lodash/sortBy';
 
-import { getSavedPlayerLabel, type SavedTeam } from './savedTeam';
-import type { TeamResult } from './teamRecord';
 import type { PlayerStatistics } from '../statistics/playerStatistics';
 import { getPlayerPoints, sumRaidFigures, type RaidFigures } from '../statistics/raidFigures';
+
+import { getSavedPlayerLabel, type SavedTeam } from './savedTeam';
+import type { TeamResult } from './teamRecord';
 
 export interface PlayerAppearance {
   result: TeamResult;
