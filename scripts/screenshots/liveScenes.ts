@@ -93,6 +93,10 @@ export const LIVE_SCENES: Record<string, Scene> = {
     ...createMatchScene(secondHalf, createTapSequence('Match menu', 'Corrections', 'Set the clock')),
     keyboard: true,
   },
+  'sheet-clock-closed-keyboard': {
+    ...createMatchScene(secondHalf, createTapSequence('Match menu', 'Corrections', 'Set the clock')),
+    landscape: true,
+  },
   'sheet-move-player': createMatchScene(
     secondHalf,
     createTapSequence('Match menu', 'Corrections', 'Move a player'),

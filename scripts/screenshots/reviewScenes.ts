@@ -1,4 +1,5 @@
 import type { Match } from '@/logic/match/types';
+import { serializeBackup } from '@/storage/backupFile';
 
 import { HAWKS, TIGERS } from '../../dev/sample/sampleTeams';
 
@@ -24,6 +25,18 @@ function createTabScene(match: Match, tabLabel: string): Scene {
 
 function createImageScene(match: Match): Scene {
   return createMatchScene(match, createTapSequence('Export', 'Result image'));
+}
+
+function createRestoreScene(fileText: string): Scene {
+  const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(fileText) };
+  return {
+    path: '/settings',
+    prepare: async (driver) => {
+      driver.page.once('filechooser', (fileChooser) => void fileChooser.setFiles(file));
+      await driver.tapButtons('Restore from a file');
+      await driver.getControl('heading', /restore/i).waitFor();
+    },
+  };
 }
 
 const pasteSquad: Scene['prepare'] = async (driver) => {
@@ -95,6 +108,8 @@ export const REVIEW_SCENES: Record<string, Scene> = {
     prepare: createTapSequence(/^Reminder time/),
   },
   'settings-delete': { path: '/settings', prepare: createTapSequence('Delete all data') },
+  'settings-restore': createRestoreScene(serializeBackup({ teams: [TIGERS, HAWKS], matches: [won] }, 0)),
+  'settings-restore-refused': createRestoreScene('{}'),
   'summary-overview': createMatchScene(won),
   'summary-players': createTabScene(won, 'Players'),
   'summary-log': createTabScene(won, 'Raid log'),

@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 12,
-    padding: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
     pointerEvents: 'none',
   },
 });
