@@ -185,6 +185,15 @@ describe('saved teams', () => {
     expect(getListedPlayers('Reserves: Hawks')).toEqual(['B8', 'B9']);
   });
 
+  test('keep their squad when only auto-named players were added before the name was typed', async () => {
+    await renderApp('/match/new', { teams });
+    await pressButtons(/^Team A squad/, 'Add player', 'Done');
+
+    await typeText('Team A name', 'Tigers');
+
+    expect(getControl('button', 'Team A squad, 9 players')).toBeOnTheScreen();
+  });
+
   test('fill the form on Rematch, with the same rules', async () => {
     const match = runCommands(createTestMatch({ doOrDieEnabled: true }), ...FINISH_FROM_FIRST_HALF);
     await renderApp('/match/match-1/summary', { teams, matches: [match] });

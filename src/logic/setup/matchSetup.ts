@@ -63,15 +63,19 @@ export function createRematchSetup(
   };
 }
 
-/** Ignores an edit of one saved team's squad while the side names another, so that it cannot replace that squad. */
+/**
+ * Ignores an edit that would replace the named team's squad by accident: one made to another team's squad, or
+ * to auto-named players, before this name was typed.
+ */
 function getEditedSquad(setup: MatchSetup, team: Team, savedTeams: SavedTeam[]): PlayerDraft[] | null {
   const squad = setup.editedSquads[team];
   const namedTeam = findTeamByName(savedTeams, setup.teamNames[team]);
-  if (!squad || !namedTeam) return squad;
+  if (!squad || !namedTeam || namedTeam.players.length === 0) return squad;
 
   const playerIds = new Set(squad.map(({ id }) => id));
   const sourceTeams = savedTeams.filter(({ players }) => players.some(({ id }) => playerIds.has(id)));
-  return sourceTeams.length === 0 || sourceTeams.includes(namedTeam) ? squad : null;
+  if (sourceTeams.length > 0) return sourceTeams.includes(namedTeam) ? squad : null;
+  return squad.some(({ name, jersey }) => name !== '' || jersey !== '') ? squad : null;
 }
 
 export function validateMatchSetup(setup: MatchSetup, savedTeams: SavedTeam[] = []): SetupErrors {
