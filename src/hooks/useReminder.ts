@@ -9,7 +9,7 @@ interface ReminderControls {
   synchronizeReminder: () => void;
 }
 
-/** Each control changes the scheduled notification first, so the settings never claim a reminder that failed. */
+/** Each control calls `reminderScheduler` first, so a rejected call leaves the settings unchanged. */
 export function useReminder(): ReminderControls {
   const { reminderScheduler } = useServices();
   const { settingsStore } = useStores();

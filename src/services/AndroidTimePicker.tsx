@@ -1,7 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
-import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay';
+import { formatTimeOfDay } from '@/logic/text/dates';
+
+import { parseTimeOfDay } from './timeOfDay';
 import type { TimePickerProps } from './types';
 
 /** Uses the imperative API, because the library's component reopens its dialog whenever a prop changes. */

@@ -2,7 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatTimeOfDay, parseTimeOfDay } from './timeOfDay';
+import { formatTimeOfDay } from '@/logic/text/dates';
+
+import { parseTimeOfDay } from './timeOfDay';
 import type { TimePickerProps } from './types';
 
 export function IosTimePicker({ time, colorScheme, onChange }: TimePickerProps): ReactElement {

@@ -3,8 +3,3 @@ export function parseTimeOfDay(time: string): Date {
   const [hour, minute] = time.split(':').map(Number);
   return new Date(2025, 0, 15, hour, minute);
 }
-
-/** Formats the local time of `date` as "HH:mm". */
-export function formatTimeOfDay(date: Date): string {
-  return [date.getHours(), date.getMinutes()].map((value) => String(value).padStart(2, '0')).join(':');
-}

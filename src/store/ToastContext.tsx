@@ -1,5 +1,4 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -13,7 +12,6 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (message === null) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => setMessage(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message]);

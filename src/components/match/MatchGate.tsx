@@ -2,6 +2,7 @@ import { Redirect, useIsFocused, useLocalSearchParams, useNavigation } from 'exp
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { getMatchHref } from '@/hooks/routes';
+import type { Match } from '@/logic/match/types';
 import { MatchContext } from '@/store/MatchContext';
 import { useMatchCatalog } from '@/store/StoresContext';
 
@@ -12,6 +13,13 @@ import { Toast } from '../ui/Toast';
 
 import { MatchLoader } from './MatchLoader';
 
+/** `match` is undefined until it is loaded. */
+function useRouteMatch(): { matchId: string; match: Match | undefined } {
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  const match = useMatchCatalog('loadedMatches').find(({ config }) => config.id === matchId);
+  return { matchId, match };
+}
+
 interface MatchGateProps extends PropsWithChildren {
   /** Whether the route shows an ended match. Any other match is redirected to its own screen. */
   ended: boolean;
@@ -19,8 +27,7 @@ interface MatchGateProps extends PropsWithChildren {
 
 /** Provides the match that the route's `matchId` names, or shows why it is unavailable. */
 export function MatchGate({ ended, children }: MatchGateProps): ReactNode {
-  const { matchId } = useLocalSearchParams<{ matchId: string }>();
-  const match = useMatchCatalog('loadedMatches').find(({ config }) => config.id === matchId);
+  const { matchId, match } = useRouteMatch();
   if (!match) return <MatchLoader matchId={matchId} />;
 
   const hasEnded = match.progress.ending !== null;
@@ -36,8 +43,7 @@ export function MatchGate({ ended, children }: MatchGateProps): ReactNode {
 
 /** Provides the match to a sheet. A link that has no Live Scoreboard underneath is redirected there. */
 export function MatchSheetGate({ children }: PropsWithChildren): ReactNode {
-  const { matchId } = useLocalSearchParams<{ matchId: string }>();
-  const match = useMatchCatalog('loadedMatches').find(({ config }) => config.id === matchId);
+  const { matchId, match } = useRouteMatch();
   const isFocused = useIsFocused();
   const isAboveScoreboard = useNavigation()
     .getState()

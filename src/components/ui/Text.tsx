@@ -58,7 +58,7 @@ export function Caption(props: TextProps): ReactNode {
   return <Text variant="caption" color="textSecondary" {...props} />;
 }
 
-/** Running text. Its line height is loose enough for the tallest fallback fonts. */
+/** Multi-line body text. `lineHeight` is over 1.5 em, to leave room for Indic and Arabic fallback fonts. */
 export function Paragraph(props: TextProps): ReactNode {
   return <Text color="textSecondary" style={{ lineHeight: 23, paddingBottom: 4 }} {...props} />;
 }

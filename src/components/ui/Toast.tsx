@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToastMessage } from '@/store/ToastContext';
 import { CONTENT_COLUMN } from '@/theme/layout';
 
@@ -14,6 +15,7 @@ export function Toast(): ReactNode {
   const message = useToastMessage();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  useAnnouncement(isFocused ? message : null);
   if (message === null || !isFocused) return null;
   return (
     <View style={[styles.overlay, { top: insets.top + 8 }]}>

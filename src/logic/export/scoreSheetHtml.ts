@@ -10,6 +10,7 @@ import { getPeriodScores } from '../statistics/periodScores';
 import { calculatePlayerStatistics } from '../statistics/playerStatistics';
 import { getPlayerPoints } from '../statistics/raidFigures';
 import { formatTimeOfDay } from '../text/dates';
+import { formatJersey } from '../text/format';
 import {
   describeResult,
   describeTimings,
@@ -72,7 +73,7 @@ function renderPeriodTable(match: Match): string {
 function createNote(config: MatchConfig, event: ActionEvent): { heading: string; text: string } | null {
   const formatPlayer = (playerId: string): string => {
     const { jersey } = getPlayer(config, playerId);
-    return jersey === null ? formatPlayerName(config, playerId) : `#${jersey}`;
+    return formatJersey(jersey) ?? formatPlayerName(config, playerId);
   };
   switch (event.type) {
     case 'TIMEOUT':

@@ -2,6 +2,7 @@ import { getSquad } from '../match/side';
 import { getTeamName, mapTeams, TEAMS, type PerTeam, type Team } from '../match/team';
 import type { MatchConfig, Player } from '../match/types';
 import { findTeamByName, getSavedPlayerLabel, validateTeamName, type SavedTeam } from '../teams/savedTeam';
+import { formatJersey } from '../text/format';
 import { getNameKey, normalizeName } from '../text/names';
 
 import {
@@ -53,7 +54,7 @@ export function createRematchSetup(
   );
   const copySquad = (team: Team): PlayerDraft[] =>
     getSquad(config, team).map(({ savedPlayerId, label, jersey, starter }) => {
-      const name = savedPlayerId === null || label === `#${jersey}` ? '' : label;
+      const name = savedPlayerId === null || label === formatJersey(jersey) ? '' : label;
       return convertToPlayerDraft({ id: createId(), name, jersey, starter });
     });
   return {

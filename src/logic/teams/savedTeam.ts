@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { MAX_NAME_LENGTH } from '../limits';
 import type { MatchOverview } from '../match/overview';
+import { formatJersey } from '../text/format';
 import { getNameKey, getSearchKey, splitCharacters, validateNameLength } from '../text/names';
 
 export interface SavedPlayer {
@@ -22,7 +23,7 @@ export interface SavedTeam {
 /** Returns null for an auto-named player. */
 export function getSavedPlayerLabel({ name, jersey }: SavedPlayer): string | null {
   if (name !== '') return name;
-  return jersey === null ? null : `#${jersey}`;
+  return formatJersey(jersey);
 }
 
 export function findTeamByName(teams: SavedTeam[], name: string): SavedTeam | undefined {

@@ -4,8 +4,8 @@ export function formatDate(isoDate: string): string {
   return dayjs(isoDate).format('D MMM YYYY');
 }
 
-export function formatTimeOfDay(isoDate: string): string {
-  return dayjs(isoDate).format('HH:mm');
+export function formatTimeOfDay(date: Date | string): string {
+  return dayjs(date).format('HH:mm');
 }
 
 export function formatMonth(isoDate: string): string {

@@ -23,6 +23,11 @@ export function formatCount(count: number, singular: string, plural: string = `$
   return `${digits} ${count === 1 ? singular : plural}`;
 }
 
+/** Also the label of a player who has a jersey number and no name. */
+export function formatJersey(jersey: number | null): string | null {
+  return jersey === null ? null : `#${jersey}`;
+}
+
 export function formatList(items: readonly string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }

@@ -1,12 +1,12 @@
 import { getOutOrder } from '../match/side';
 import type { Player, SideState } from '../match/types';
 
-import { formatOrdinal } from './format';
+import { formatJersey, formatOrdinal } from './format';
 
 /** Example: "Arjun, number 7". */
 export function describePlayer({ label, jersey }: Pick<Player, 'label' | 'jersey'>): string {
   if (jersey === null) return label;
-  return label === `#${jersey}` ? `Number ${jersey}` : `${label}, number ${jersey}`;
+  return label === formatJersey(jersey) ? `Number ${jersey}` : `${label}, number ${jersey}`;
 }
 
 /** Returns why a player cannot take part in a raid, or null for an active player or an eligible reserve. */
